@@ -1,0 +1,3 @@
+import {createSpeaker} from './createSpeaker';
+
+export const speaker = createSpeaker(() => new AudioContext());
