@@ -1,0 +1,12 @@
+const preset = require('@react-native/jest-preset');
+const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+const ReactNativeEnvironment = require(preset.testEnvironment);
+
+/** React Native's environment, with real Skia as `globalThis.CanvasKit`. */
+module.exports = class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await loadCanvasKit();
+  }
+};
