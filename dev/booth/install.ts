@@ -9,9 +9,12 @@ import {createStage} from './stage';
 const fontsLoaded = loadCardFonts();
 const camera = createCamera();
 const dealer = createDealer(createStage(camera, fontsLoaded));
+const cameraChanged = () => dealer.cameraChanged(camera.isOpen());
 
-standInForWebcam(camera, () => dealer.cameraChanged(camera.isOpen()));
-dealer.cameraChanged(false);
+standInForWebcam(camera, cameraChanged);
+// A hidden tab keeps its stream, but takes no photos.
+document.addEventListener('visibilitychange', cameraChanged);
+cameraChanged();
 document.body.append(createControls(dealer));
 
 window.booth = {
