@@ -21,6 +21,13 @@ const skiaInWorkers: Plugin = {
   }),
 };
 
+const HARMLESS_WARNINGS = [
+  // CanvasKit names `fs` and `path`, but asks for them only under Node.
+  /externalized.*canvaskit-wasm/,
+  // A worker runs as plain modules the files that a phone runs as worklets.
+  /module level directive "worklet"/,
+];
+
 // Serve this with `vite preview`. The dev server pre-bundles dependencies
 // without Babel, which Reanimated's worklets need.
 export default defineConfig({
@@ -42,8 +49,7 @@ export default defineConfig({
     rolldownOptions: {
       checks: {pluginTimings: false},
       onLog(level, log, print) {
-        // CanvasKit names `fs` and `path`, but asks for them only under Node.
-        if (!/externalized.*canvaskit-wasm/.test(log.message)) {
+        if (!HARMLESS_WARNINGS.some(warning => warning.test(log.message))) {
           print(level, log);
         }
       },
