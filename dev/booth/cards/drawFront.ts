@@ -9,9 +9,14 @@ const LEFT = (CARD.width - ART.width) / 2;
 const TEXT_LEFT = LEFT + 22;
 const ART_TOP = 118;
 
-function drawTitle(pen: Pen, title: string, card: number) {
-  fill(pen, box(LEFT, 42, ART.width, 66, 10), PAPER);
-  pen.fillStyle = INK;
+const LIGHT_PANEL = {ground: PAPER, text: INK, aside: '#6b6250'};
+const DARK_PANEL = {ground: '#232735', text: PAPER, aside: GOLD};
+const PANELS = [LIGHT_PANEL, LIGHT_PANEL, DARK_PANEL];
+type Panel = typeof LIGHT_PANEL;
+
+function drawTitle(pen: Pen, panel: Panel, title: string, card: number) {
+  fill(pen, box(LEFT, 42, ART.width, 66, 10), panel.ground);
+  pen.fillStyle = panel.text;
   pen.font = font(700, 38);
   pen.fillText(title, TEXT_LEFT, 89, 420);
 
@@ -25,8 +30,8 @@ function drawTitle(pen: Pen, title: string, card: number) {
   pen.textAlign = 'left';
 }
 
-function drawRules(pen: Pen, realm: Realm, landmark: Landmark) {
-  fill(pen, box(LEFT, 610, ART.width, 192, 10), PAPER);
+function drawRules(pen: Pen, panel: Panel, realm: Realm, landmark: Landmark) {
+  fill(pen, box(LEFT, 610, ART.width, 192, 10), panel.ground);
   const banner = box(LEFT - 6, 580, ART.width + 12, 48, 10);
   fill(pen, banner, INK);
   stroke(pen, banner, GOLD, 2);
@@ -34,20 +39,23 @@ function drawRules(pen: Pen, realm: Realm, landmark: Landmark) {
   pen.font = font(700, 23);
   pen.fillText(landmark.kind, TEXT_LEFT, 612);
 
-  pen.fillStyle = INK;
+  pen.fillStyle = panel.text;
   pen.font = font(400, 27);
   pen.fillText(realm.rule, TEXT_LEFT, 674);
   pen.fillText(landmark.rule, TEXT_LEFT, 713);
   fill(pen, box(TEXT_LEFT, 736, ART.width - 44, 2), GOLD);
-  pen.fillStyle = '#6b6250';
+  pen.fillStyle = panel.aside;
   pen.font = `italic ${font(400, 23)}`;
   pen.fillText(`“${landmark.saying}”`, TEXT_LEFT, 776);
 }
 
 export function drawFront(pen: Pen, card: number) {
-  // The two lists' lengths share no factor, so every pairing comes up.
-  const realm = REALMS[(card - 1) % REALMS.length];
-  const landmark = LANDMARKS[(card - 1) % LANDMARKS.length];
+  // The lists' lengths share no factor, so every combination comes up.
+  const pick = <T>(list: T[]) => list[(card - 1) % list.length];
+  const realm = pick(REALMS);
+  const landmark = pick(LANDMARKS);
+  const panel = pick(PANELS);
+  const leftOrRight = pick([-1, 1]);
 
   const frame = box(26, 26, CARD.width - 52, 792, 14);
   const sheen = pen.createLinearGradient(0, 0, CARD.width, CARD.height);
@@ -58,12 +66,12 @@ export function drawFront(pen: Pen, card: number) {
   pen.save();
   pen.clip(artWindow);
   pen.translate(LEFT, ART_TOP);
-  drawLandscape(pen, realm, landmark, seededRandom(card));
+  drawLandscape(pen, realm, landmark, leftOrRight, seededRandom(card));
   pen.restore();
   stroke(pen, artWindow, GOLD, 3);
 
-  drawTitle(pen, `${realm.name} ${landmark.name}`, card);
-  drawRules(pen, realm, landmark);
+  drawTitle(pen, panel, `${realm.name} ${landmark.name}`, card);
+  drawRules(pen, panel, realm, landmark);
 
   pen.fillStyle = GOLD;
   pen.font = font(700, 19);

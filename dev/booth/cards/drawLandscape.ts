@@ -46,9 +46,10 @@ export function drawLandscape(
   pen: Pen,
   realm: Realm,
   landmark: Landmark,
+  leftOrRight: number,
   random: Random,
 ) {
-  const offCentre = random(70, 140) * Math.sign(random(-1, 1));
+  const offCentre = random(70, 140) * leftOrRight;
   drawSky(pen, realm, ART.width / 2 - offCentre, random);
 
   const horizon = random(215, 280);
