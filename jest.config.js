@@ -10,7 +10,9 @@ const DOUBLES = {
   'react-native-image-picker': 'imagePicker.ts',
   'react-native-permissions': 'permissions.ts',
   'react-native-share': 'share.ts',
-  'react-native-vision-camera': 'visionCamera.tsx',
+  'react-native-nitro-modules': 'visionCamera/nitro.tsx',
+  'react-native-vision-camera-worklets': 'visionCamera/frameThread.ts',
+  'react-native-worklets': 'worklets.ts',
   'react-native-zip-archive': 'zipArchive.ts',
 };
 

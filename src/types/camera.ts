@@ -38,6 +38,8 @@ export interface ShotOptions {
 /** A JPEG that is not yet in the app's folder. */
 export interface TakenPhoto {
   storeAt(path: string): Promise<void>;
+  /** Removes its temporary file, where it has one. */
+  discard?(): Promise<void>;
 }
 
 /** What a lock holds besides the exposure. */

@@ -1,4 +1,4 @@
-import {moveFile} from '@dr.pogodin/react-native-fs';
+import {moveFile, unlink} from '@dr.pogodin/react-native-fs';
 import type {CameraPhotoOutput} from 'react-native-vision-camera';
 import type {TakenPhoto} from '../../types/camera';
 import {absolutePath} from '../appFolder';
@@ -23,7 +23,10 @@ export async function capturePhoto(
         onDidCapturePhoto: onExposed,
       },
     );
-    return {storeAt: path => moveFile(filePath, absolutePath(path))};
+    return {
+      storeAt: path => moveFile(filePath, absolutePath(path)),
+      discard: () => unlink(filePath),
+    };
   } finally {
     clearTimeout(exposure);
   }

@@ -64,7 +64,7 @@ export function runInForeground(
 
   const subscriptions = [
     session.addOnStartedListener(reportStart),
-    session.addOnStoppedListener(() => reportStop('paused')),
+    session.addOnStoppedListener(() => isLive && reportStop('paused')),
     session.addOnErrorListener(() => reportStop('broken')),
     session.addOnInterruptionStartedListener(reason =>
       reportStop(INTERRUPTIONS[reason] ?? 'paused'),

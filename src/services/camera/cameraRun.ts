@@ -42,6 +42,14 @@ export function createRun(camera: CameraControls, owner: RunOwner): CameraRun {
     report: change => isRunning && owner.report(change),
   });
 
+  // Android reports a start when the camera opens, which can be before it takes
+  // settings. A frame proves that it does, so every turn waits for one.
+  let stopWaitingForFrames = () => {};
+  const firstFrame = new Promise<void>(resolve => {
+    stopWaitingForFrames = resolve;
+  });
+  turns.runExclusive(() => firstFrame);
+
   async function nextSample() {
     if (isRunning) {
       await gate.nextSample();
@@ -72,7 +80,10 @@ export function createRun(camera: CameraControls, owner: RunOwner): CameraRun {
   }
 
   return {
-    see: gate.see,
+    see(sample, timeMs) {
+      stopWaitingForFrames();
+      gate.see(sample, timeMs);
+    },
     // Settings are read when their turn comes, which skips a slider's backlog.
     tune: () => turns.runExclusive(() => tuner.tune(owner.settings())),
     unlock: () => turns.runExclusive(() => tuner.unlock(owner.settings())),
@@ -80,6 +91,7 @@ export function createRun(camera: CameraControls, owner: RunOwner): CameraRun {
     takePhoto: (path, shot) => turns.runExclusive(() => takePhoto(path, shot)),
     end() {
       isRunning = false;
+      stopWaitingForFrames();
       gate.stopWaiting();
     },
   };

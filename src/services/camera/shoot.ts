@@ -1,18 +1,9 @@
 import {withDeadline} from '../../native/camera/withDeadline';
-import type {CameraControls, ShotOptions} from '../../types/camera';
+import type {CameraControls, ShotOptions, TakenPhoto} from '../../types/camera';
 
 const SHOT_DEADLINE_MS = 10_000;
 
-const failWith = (message: string) => (cause: unknown) => {
-  throw new Error(message, {cause});
-};
-
-/** A photo that arrives after its deadline never reaches `path`. */
-export async function shoot(
-  camera: CameraControls,
-  path: string,
-  shot: ShotOptions,
-): Promise<void> {
+async function expose(camera: CameraControls, shot: ShotOptions) {
   let isExposing = true;
   function endExposure() {
     if (isExposing) {
@@ -22,14 +13,35 @@ export async function shoot(
   }
 
   shot.onExposing?.();
-  try {
-    const photo = await withDeadline(
-      camera.shoot(endExposure),
-      SHOT_DEADLINE_MS,
-    ).catch(failWith('The camera could not take the photo.'));
-    endExposure();
-    await photo.storeAt(path).catch(failWith('The photo could not be saved.'));
-  } finally {
+  const taking = camera.shoot(endExposure);
+  const photo = await withDeadline(taking, SHOT_DEADLINE_MS).catch(cause => {
     isExposing = false;
+    discard(taking);
+    throw new Error('The camera could not take the photo.', {cause});
+  });
+  endExposure();
+  return photo;
+}
+
+async function discard(photo: TakenPhoto | Promise<TakenPhoto>) {
+  try {
+    await (await photo).discard?.();
+  } catch {
+    // There is no photo, or the system will clear it away.
+  }
+}
+
+/** A photo that arrives after its deadline never reaches `path`. */
+export async function shoot(
+  camera: CameraControls,
+  path: string,
+  shot: ShotOptions,
+): Promise<void> {
+  const photo = await expose(camera, shot);
+  try {
+    await photo.storeAt(path);
+  } catch (cause) {
+    await discard(photo);
+    throw new Error('The photo could not be saved.', {cause});
   }
 }

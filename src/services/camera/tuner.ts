@@ -57,7 +57,7 @@ export function createTuner(parts: TunerParts): Tuner {
     report({locked});
     gate.close();
     for (const step of steps) {
-      // A camera that has only just opened can refuse its first call.
+      // A refused step gets one more try, and never keeps the next from its own.
       if (!(await attempt(step, STEP_DEADLINE_MS))) {
         await attempt(step, STEP_DEADLINE_MS);
       }
