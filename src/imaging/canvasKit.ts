@@ -27,7 +27,7 @@ export async function openBytes(
     read: async (position, length) =>
       bytes.subarray(position, position + length),
   });
-  if (orientationTag) {
+  if (orientationTag && !orientationTag.isHiddenFromSkia) {
     bytes[orientationTag.position] = UPRIGHT;
   }
   return {

@@ -1,5 +1,6 @@
 // Real Skia, as CanvasKit, with the habits of the native build.
 
+import {jest} from '@jest/globals';
 import type * as NativeSkia from '@shopify/react-native-skia';
 import {JsiSkApi} from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import fs from 'node:fs';
@@ -29,7 +30,14 @@ function hideColorProfile(bytes: Buffer): Buffer {
 
 const canvasKit = JsiSkApi(globalThis.CanvasKit);
 
+const beforeRead: (() => void)[] = [];
+
+export function beforeNextSkiaRead(happen: () => void): void {
+  beforeRead.push(happen);
+}
+
 canvasKit.Data.fromURI = async uri => {
+  beforeRead.shift()?.();
   const file = uri.startsWith('file://') ? fileURLToPath(uri) : '';
   if (fs.existsSync(file)) {
     return Skia.Data.fromBytes(hideColorProfile(fs.readFileSync(file)));
@@ -41,6 +49,10 @@ canvasKit.Data.fromURI = async uri => {
 
 export const Skia = watch(canvasKit) as unknown as typeof NativeSkia.Skia;
 
-/** In tests an asset is `{uri}`. */
-export const loadData: typeof NativeSkia.loadData = async (asset, make) =>
-  make(await Skia.Data.fromURI((asset as {uri: string}).uri));
+// Metro turns the font into a number, and `loadData` finds its file.
+const FONT =
+  '@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf';
+jest.doMock(FONT, () => 1);
+
+export const loadData: typeof NativeSkia.loadData = async (_asset, make) =>
+  make(Skia.Data.fromBytes(fs.readFileSync(require.resolve(FONT))));

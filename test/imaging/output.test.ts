@@ -7,7 +7,9 @@ import {
   BLUE,
   expectColors,
   GREEN,
+  type Color,
   look,
+  luma,
   quarters,
   RED,
   render,
@@ -16,8 +18,7 @@ import {
 } from './pictures';
 
 const PHOTO = 'photo.jpg';
-const isLit = ([red, green, blue]: number[]) =>
-  0.3 * red + 0.6 * green + 0.1 * blue > 35;
+const isLit = (color: Color) => luma(color) > 35;
 
 beforeEach(() =>
   store(
@@ -59,9 +60,10 @@ test('a card-shaped output has equal padding all round', async () => {
   });
 });
 
-test.each([333, 801, 1999])(
+test.each([333, 421, 801, 1999])(
   'with no padding a card-shaped output of %i px has no border',
   async outputSize => {
+    await store(PHOTO, quarters({width: 1203, height: 1599}).jpeg());
     const output = await render(PHOTO, {outputSize});
     expect(output.height).toBe(outputSize);
     expectColors(output.corners(), [RED, GREEN, BLUE, YELLOW]);
@@ -73,8 +75,7 @@ test('a crop is kept exactly', async () => {
     region: {crop: {x: 0.4, y: 0.2, w: 0.4, h: 0.4}},
   });
   expect(output).toMatchObject({width: 300, height: 400});
-  const isYellow = ([red, green, blue]: number[]) =>
-    0.3 * red + 0.6 * green + 0.1 * blue > 165;
+  const isYellow = (color: Color) => luma(color) > 165;
   expect(output.boundsOf(isYellow)).toEqual({
     x: 0,
     y: 300,

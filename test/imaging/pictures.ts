@@ -71,16 +71,21 @@ export function quarters(size: Size): Sharp {
   );
 }
 
+export async function bytesOf(image: Sharp | Uint8Array): Promise<Uint8Array> {
+  return 'toBuffer' in image ? image.toBuffer() : image;
+}
+
 export async function store(
   path: string,
   image: Sharp | Uint8Array,
 ): Promise<string> {
   fs.mkdirSync(phone.path(), {recursive: true});
-  fs.writeFileSync(
-    phone.path(path),
-    'toBuffer' in image ? await image.toBuffer() : image,
-  );
+  fs.writeFileSync(phone.path(path), await bytesOf(image));
   return path;
+}
+
+export function luma([red, green, blue]: Color): number {
+  return 0.299 * red + 0.587 * green + 0.114 * blue;
 }
 
 export function isNear(actual: Color, wanted: Color, tolerance = 8): boolean {
@@ -142,6 +147,9 @@ export async function look(file: string | Uint8Array): Promise<Picture> {
             rows.add(y);
           }
         }
+      }
+      if (columns.size === 0) {
+        return {x: 0, y: 0, width: 0, height: 0};
       }
       const x = Math.min(...columns);
       const y = Math.min(...rows);

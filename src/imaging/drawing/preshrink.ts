@@ -1,10 +1,15 @@
 'worklet';
 import type {SkImage} from '@shopify/react-native-skia';
-import {mapQuad, scaleQuad, sidesOf} from '../../rules/layout/quads';
-import type {Quad, Size} from '../../types/geometry';
+import type {Box} from '../../rules/layout/boxes';
+import {between, hasPerspective} from '../../rules/layout/projection';
+import {cornersOf, mapQuad, scaleQuad, sidesOf} from '../../rules/layout/quads';
+import type {Quad} from '../../types/geometry';
 import {FILTER_NEAREST, MIPMAP_NEAREST} from './skia';
 import type {Studio} from './Studio';
 import {makeImage} from './surface';
+
+/** Beyond this, a linear filter skips so many pixels that fine print aliases. */
+const MOST_LINEAR_REDUCTION = 1.8;
 
 /** Pixels kept around the part, for the filter to read at its edges. */
 const APRON = 2;
@@ -15,13 +20,17 @@ export interface ImagePart {
   corners: Quad;
 }
 
-/** The most halvings that leave the part no smaller than its target. */
-function mipmapScale(corners: Quad, target: Size): number {
-  const ratios = sidesOf(corners).map(
-    ({x, y}, side) =>
-      Math.hypot(x, y) / (side % 2 ? target.height : target.width),
+/** Of the part's pixels to one of the target's, where that is most. */
+function reductionOf(corners: Quad, {width, height}: Box): number {
+  const reductions = sidesOf(corners).map(
+    ({x, y}, side) => Math.hypot(x, y) / (side % 2 ? height : width),
   );
-  return 2 ** -Math.floor(Math.log2(Math.max(1, ...ratios)));
+  return Math.max(...reductions);
+}
+
+/** The scale of the largest mipmap that leaves less than `limit` to reduce. */
+function mipmapScale(reduction: number, limit: number): number {
+  return 2 ** -Math.max(0, Math.floor(Math.log2(reduction / limit)) + 1);
 }
 
 function span(
@@ -29,42 +38,53 @@ function span(
   limit: number,
 ): [start: number, length: number] {
   const start = Math.max(0, Math.floor(Math.min(...values)) - APRON);
-  const end = Math.min(
-    Math.floor(limit),
-    Math.ceil(Math.max(...values)) + APRON,
-  );
+  const end = Math.min(limit, Math.ceil(Math.max(...values)) + APRON);
   return [start, Math.max(1, end - start)];
 }
 
-/**
- * Skia uses no mipmaps under perspective, which turns a card's print into
- * moiré. This copies the part out of the right mipmap, pixel for pixel, so
- * that the warp which follows is still the only resampling.
- */
-export function preshrink(
+function copyFromMipmap(
   studio: Studio,
-  part: ImagePart,
-  target: Size,
+  {image, corners}: ImagePart,
+  scale: number,
 ): ImagePart {
-  const scale = mipmapScale(part.corners, target);
-  if (scale === 1) {
-    return part;
-  }
-  const corners = scaleQuad(part.corners, scale, scale);
+  // A mipmap's sides are rounded down, so its scale is not quite the same.
+  const mipmapWidth = Math.max(1, Math.floor(image.width() * scale));
+  const mipmapHeight = Math.max(1, Math.floor(image.height() * scale));
+  const across = mipmapWidth / image.width();
+  const down = mipmapHeight / image.height();
+  const onMipmap = scaleQuad(corners, across, down);
   const [left, width] = span(
-    corners.map(({x}) => x),
-    part.image.width() * scale,
+    onMipmap.map(({x}) => x),
+    mipmapWidth,
   );
   const [top, height] = span(
-    corners.map(({y}) => y),
-    part.image.height() * scale,
+    onMipmap.map(({y}) => y),
+    mipmapHeight,
   );
   return {
     image: makeImage(studio, {width, height}, 'transparent', canvas => {
       canvas.translate(-left, -top);
-      canvas.scale(scale, scale);
-      canvas.drawImageOptions(part.image, 0, 0, FILTER_NEAREST, MIPMAP_NEAREST);
+      canvas.scale(across, down);
+      canvas.drawImageOptions(image, 0, 0, FILTER_NEAREST, MIPMAP_NEAREST);
     }),
-    corners: mapQuad(corners, ({x, y}) => ({x: x - left, y: y - top})),
+    corners: mapQuad(onMipmap, ({x, y}) => ({x: x - left, y: y - top})),
   };
+}
+
+/**
+ * Keeps a card's print from turning into moiré. Skia takes a mipmap only at
+ * each full halving, and none at all under perspective. Where it would choose
+ * wrongly, this copies the part out of the right one, pixel for pixel.
+ */
+export function preshrink(
+  studio: Studio,
+  part: ImagePart,
+  target: Box,
+): ImagePart {
+  const reduction = reductionOf(part.corners, target);
+  const scale = mipmapScale(reduction, MOST_LINEAR_REDUCTION);
+  const skiasOwnScale = hasPerspective(between(part.corners, cornersOf(target)))
+    ? 1
+    : mipmapScale(reduction, 2);
+  return scale === skiasOwnScale ? part : copyFromMipmap(studio, part, scale);
 }

@@ -7,7 +7,7 @@ import type {Studio} from './Studio';
 
 const GROWTH_STEP = 128;
 
-type Draw = (canvas: SkCanvas) => void;
+export type Draw = (canvas: SkCanvas) => void;
 
 /**
  * Each thread draws everything on one surface, which only ever grows. On a

@@ -2,11 +2,7 @@
 import type {SkCanvas, SkImage, SkPaint} from '@shopify/react-native-skia';
 import type {Box} from '../../rules/layout/boxes';
 import {toStored} from '../../rules/layout/orientation';
-import {
-  between,
-  hasPerspective,
-  type Projection,
-} from '../../rules/layout/projection';
+import {between, type Projection} from '../../rules/layout/projection';
 import {cornersOf, scaleQuad} from '../../rules/layout/quads';
 import type {Quad} from '../../types/geometry';
 import type {DecodedImage} from './decode';
@@ -29,7 +25,7 @@ export interface Warp {
 
 /**
  * Plans to fill `box` with what lies inside `corners`, from 0 to 1 over the
- * upright image. With perspective this draws, so call it before `makeImage`.
+ * upright image. This may draw, so call it before `makeImage`.
  */
 export function planWarp(
   studio: Studio,
@@ -38,7 +34,6 @@ export function planWarp(
   box: Box,
 ): Warp {
   const {image, orientation} = source;
-  const target = cornersOf(box);
   const fullSize = {
     image,
     corners: scaleQuad(
@@ -47,15 +42,13 @@ export function planWarp(
       image.height(),
     ),
   };
-  const part = hasPerspective(between(fullSize.corners, target))
-    ? preshrink(studio, fullSize, box)
-    : fullSize;
+  const part = preshrink(studio, fullSize, box);
 
   const paint = studio.own(studio.skia.Paint());
   if (source.needsP3Conversion) {
     paint.setColorFilter(displayP3ToSrgb(studio));
   }
-  const projection = between(part.corners, target);
+  const projection = between(part.corners, cornersOf(box));
   return {source, image: part.image, projection, paint, box};
 }
 

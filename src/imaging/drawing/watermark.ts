@@ -1,12 +1,12 @@
 'worklet';
-import type {SkCanvas, SkTypeface} from '@shopify/react-native-skia';
+import type {SkTypeface} from '@shopify/react-native-skia';
 import {placeWatermark} from '../../rules/layout/outputLayout';
 import type {Size} from '../../types/geometry';
 import type {Style} from '../../types/recipe';
 import {decode, type EncodedImage} from './decode';
 import {JOIN_ROUND, PAINT_STROKE} from './skia';
 import {paintOf, type Studio} from './Studio';
-import {within} from './surface';
+import {type Draw, within} from './surface';
 import {drawWarp, planWarp, WHOLE_IMAGE} from './warp';
 
 /** Text is set at one size and scaled, so a thumbnail matches its output. */
@@ -14,27 +14,29 @@ const FONT_SIZE = 200;
 /** A dark rim around white letters keeps them legible on any background. */
 const RIM = FONT_SIZE * 0.045;
 
-export type Watermark =
-  {text: string; typeface: SkTypeface} | {logo: EncodedImage};
+interface Lettering {
+  text: string;
+  typeface: SkTypeface;
+}
+
+export type Watermark = Lettering | {logo: EncodedImage};
 
 interface Page {
-  canvas: SkCanvas;
   output: Size;
   style: Style;
 }
 
-function drawText(
+function planText(
   studio: Studio,
-  {canvas, output, style}: Page,
-  text: string,
-  typeface: SkTypeface,
-): void {
+  {text, typeface}: Lettering,
+  {output, style}: Page,
+): Draw | null {
   const font = studio.own(studio.skia.Font(typeface, FONT_SIZE));
   font.setLinearMetrics(true);
   font.setSubpixel(true);
   const ink = font.measureText(text);
   if (ink.width === 0) {
-    return;
+    return null;
   }
   const mark = {width: ink.width + 2 * RIM, height: ink.height + 2 * RIM};
   const box = placeWatermark(mark, output, style);
@@ -47,36 +49,36 @@ function drawText(
   const fade = paintOf(studio, 'black');
   fade.setAlphaf(style.watermarkOpacity / 100);
 
-  within(canvas, box, () => {
-    canvas.saveLayer(fade);
-    canvas.translate(box.x, box.y);
-    canvas.scale(box.width / mark.width, box.height / mark.height);
-    for (const paint of [rim, paintOf(studio, 'white')]) {
-      canvas.drawText(text, RIM - ink.x, RIM - ink.y, paint, font);
-    }
-  });
+  return canvas =>
+    within(canvas, box, () => {
+      canvas.saveLayer(fade);
+      canvas.translate(box.x, box.y);
+      canvas.scale(box.width / mark.width, box.height / mark.height);
+      for (const paint of [rim, paintOf(studio, 'white')]) {
+        canvas.drawText(text, RIM - ink.x, RIM - ink.y, paint, font);
+      }
+    });
 }
 
-function drawLogo(
+function planLogo(
   studio: Studio,
-  {canvas, output, style}: Page,
   encoded: EncodedImage,
-): void {
+  {output, style}: Page,
+): Draw {
   const logo = decode(studio, encoded);
   const box = placeWatermark(logo.size, output, style);
   const warp = planWarp(studio, logo, WHOLE_IMAGE, box);
   warp.paint.setAlphaf(style.watermarkOpacity / 100);
-  drawWarp(canvas, warp);
+  return canvas => drawWarp(canvas, warp);
 }
 
-export function drawWatermark(
+/** Null for text that is all spaces. */
+export function planWatermark(
   studio: Studio,
-  page: Page,
   watermark: Watermark,
-): void {
-  if ('logo' in watermark) {
-    drawLogo(studio, page, watermark.logo);
-  } else {
-    drawText(studio, page, watermark.text, watermark.typeface);
-  }
+  page: Page,
+): Draw | null {
+  return 'logo' in watermark
+    ? planLogo(studio, watermark.logo, page)
+    : planText(studio, watermark, page);
 }

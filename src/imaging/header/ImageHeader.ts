@@ -5,6 +5,8 @@ export interface OrientationTag {
   value: number;
   /** Of the byte in the file that holds the value. */
   position: number;
+  /** Set where Skia's decoder does not look, and so will not apply it. */
+  isHiddenFromSkia?: boolean;
 }
 
 export interface ImageHeader {

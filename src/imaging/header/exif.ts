@@ -1,6 +1,8 @@
 import type {ByteReader} from './ByteReader';
 import type {OrientationTag} from './ImageHeader';
 
+export const EXIF_LABEL = 'Exif\0\0';
+
 const ORIENTATION_TAG = 0x0112;
 const ENTRY_BYTES = 12;
 
@@ -31,4 +33,10 @@ export async function findOrientationTag(
     }
   }
   return undefined;
+}
+
+export function hiddenFromSkia(
+  tag?: OrientationTag,
+): OrientationTag | undefined {
+  return tag && {...tag, isHiddenFromSkia: true};
 }

@@ -1,14 +1,14 @@
 import type {Size} from '../../types/geometry';
 import {type ByteReader, MalformedFile} from './ByteReader';
 import {isDisplayP3Profile} from './colorProfile';
-import {findOrientationTag} from './exif';
+import {EXIF_LABEL, findOrientationTag} from './exif';
 import type {ImageHeader, OrientationTag} from './ImageHeader';
 
 /** Baseline, extended and progressive. */
 const FRAMES = [0xffc0, 0xffc1, 0xffc2];
 const START_OF_SCAN = 0xffda;
 const END_OF_IMAGE = [0xff, 0xd9];
-const EXIF = {marker: 0xffe1, label: 'Exif\0\0'};
+const EXIF = {marker: 0xffe1, label: EXIF_LABEL};
 /** The first part of the profile. A byte with the number of parts follows. */
 const PROFILE = {marker: 0xffe2, label: 'ICC_PROFILE\0\x01'};
 const MOST_STRAY_BYTES = 1024;

@@ -1,5 +1,6 @@
 import type {ByteReader} from './ByteReader';
-import type {ImageHeader} from './ImageHeader';
+import {findOrientationTag, hiddenFromSkia} from './exif';
+import type {ImageHeader, OrientationTag} from './ImageHeader';
 
 /** `IEND` and its checksum. */
 const LAST_CHUNK = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
@@ -12,13 +13,18 @@ export async function readPngHeader(file: ByteReader): Promise<ImageHeader> {
     height: await file.bigEndian(20, 4),
   };
 
+  let orientationTag: OrientationTag | undefined;
   let isDisplayP3 = false;
   let chunk = 8;
   let type = await file.text(chunk + 4, 4);
   while (type !== 'IDAT' && /^[a-z]{4}$/i.test(type)) {
     const length = await file.bigEndian(chunk, 4);
     const body = chunk + 8;
-    if (type === 'cICP') {
+    if (type === 'eXIf') {
+      orientationTag = hiddenFromSkia(
+        await findOrientationTag(file, body, body + length),
+      );
+    } else if (type === 'cICP') {
       isDisplayP3 ||= (await file.bigEndian(body, 1)) === P3_PRIMARIES;
     } else if (type === 'iCCP') {
       // The profile itself is compressed, so its name has to do.
@@ -33,5 +39,5 @@ export async function readPngHeader(file: ByteReader): Promise<ImageHeader> {
   }
 
   await file.requireEndMarker(LAST_CHUNK, chunk);
-  return {storedSize, isDisplayP3};
+  return {storedSize, orientationTag, isDisplayP3};
 }

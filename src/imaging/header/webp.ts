@@ -1,7 +1,7 @@
 import type {Size} from '../../types/geometry';
 import {type ByteReader, MalformedFile} from './ByteReader';
 import {isDisplayP3Profile} from './colorProfile';
-import {findOrientationTag} from './exif';
+import {EXIF_LABEL, findOrientationTag, hiddenFromSkia} from './exif';
 import type {ImageHeader} from './ImageHeader';
 
 const FIRST_CHUNK = 12;
@@ -34,6 +34,15 @@ async function readSize(file: ByteReader): Promise<Size> {
   }
 }
 
+/** Some encoders put a JPEG's label before the EXIF data. */
+async function readOrientation(file: ByteReader, body: number, end: number) {
+  return (await file.text(body, EXIF_LABEL.length)) === EXIF_LABEL
+    ? hiddenFromSkia(
+        await findOrientationTag(file, body + EXIF_LABEL.length, end),
+      )
+    : findOrientationTag(file, body, end);
+}
+
 export async function readWebpHeader(file: ByteReader): Promise<ImageHeader> {
   const fileEnd = (await file.littleEndian(4, 4)) + 8;
   if (fileEnd > file.size) {
@@ -50,7 +59,7 @@ export async function readWebpHeader(file: ByteReader): Promise<ImageHeader> {
     const body = chunk + 8;
     const end = body + (await file.littleEndian(chunk + 4, 4));
     if (type === 'EXIF') {
-      header.orientationTag = await findOrientationTag(file, body, end);
+      header.orientationTag = await readOrientation(file, body, end);
     } else if (type === 'ICCP') {
       header.isDisplayP3 = await isDisplayP3Profile(file, body, end);
     }

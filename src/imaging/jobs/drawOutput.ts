@@ -8,7 +8,7 @@ import type {Studio} from '../drawing/Studio';
 import {makeImage} from '../drawing/surface';
 import {drawPhoto} from '../drawing/drawPhoto';
 import {planWarp} from '../drawing/warp';
-import {drawWatermark, type Watermark} from '../drawing/watermark';
+import {planWatermark, type Watermark} from '../drawing/watermark';
 
 export interface OutputOrder {
   photo: EncodedImage;
@@ -26,11 +26,11 @@ export function drawOutput(
   const {corners, ratio} = pictureCutout(recipe, source.size);
   const {output, picture} = layOutOutput(ratio, style);
   const warp = planWarp(studio, source, corners, picture);
+  const drawWatermark =
+    watermark && planWatermark(studio, watermark, {output, style});
 
   return makeImage(studio, output, style.bgColor, canvas => {
     drawPhoto(studio, canvas, warp);
-    if (watermark) {
-      drawWatermark(studio, {canvas, output, style}, watermark);
-    }
+    drawWatermark?.(canvas);
   });
 }

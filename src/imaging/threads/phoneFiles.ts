@@ -44,8 +44,11 @@ export async function readFileHeader(path: string): Promise<ImageHeader> {
   return whileItExists(path, header);
 }
 
-/** The bytes never pass through JavaScript, so Skia applies the orientation. */
-async function open(path: string, header: ImageHeader): Promise<EncodedImage> {
+/** The bytes never pass through JavaScript, so Skia turns what it can. */
+async function open(
+  path: string,
+  {orientationTag: tag, isDisplayP3}: ImageHeader,
+): Promise<EncodedImage> {
   const reading = withDeadline(
     Skia.Data.fromURI(toFileUri(path)),
     READ_DEADLINE_SECONDS,
@@ -53,8 +56,8 @@ async function open(path: string, header: ImageHeader): Promise<EncodedImage> {
   return {
     path,
     data: await whileItExists(path, reading),
-    orientation: UPRIGHT,
-    needsP3Conversion: header.isDisplayP3,
+    orientation: tag?.isHiddenFromSkia ? tag.value : UPRIGHT,
+    needsP3Conversion: isDisplayP3,
   };
 }
 
