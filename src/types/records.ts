@@ -117,7 +117,7 @@ export interface Session extends FileNaming {
   savedImageKeys: string[];
   /** How many slots, from the first, have left the app under their names. */
   exportedSlots: number;
-  /** Photos at which the seller said that a suspected slip is none. */
+  /** Slots at which the seller said that a suspected slip is none. */
   dismissedSlips: string[];
 }
 
@@ -138,7 +138,7 @@ export interface Records {
   calibrations: Calibration[];
   presets: StylePreset[];
   lastCrop: CropRegion | null;
-  /** The highest card number of deleted sessions, by lower-case prefix. */
+  /** The highest card number of deleted sessions, by prefix. */
   retiredNumbers: {prefix: string; lastNumber: number}[];
   settings: Settings;
 }
