@@ -1,0 +1,77 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Dialog as PaperDialog, Portal} from 'react-native-paper';
+import {RADIUS, SPACE} from '../../theme/metrics';
+import {Theme} from '../../theme/Theme';
+import {themed, useColors} from '../../theme/useColors';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+import {Row} from '../Row';
+
+interface Props {
+  title: string;
+  onDismiss(): void;
+  dismissLabel?: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  onDismiss,
+  dismissLabel = 'Cancel',
+  actions,
+  children,
+}: Props) {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <Theme colors={useColors()}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+              <View
+                role="dialog"
+                aria-modal
+                aria-label={title}
+                style={styles.frame}>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}>
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                  {children}
+                  <Row style={styles.actions}>
+                    <Button
+                      kind="plain"
+                      label={dismissLabel}
+                      onPress={onDismiss}
+                    />
+                    {actions}
+                  </Row>
+                </ScrollView>
+              </View>
+            </PaperDialog>
+          </View>
+        </KeyboardAvoidingView>
+      </Theme>
+    </Portal>
+  );
+}
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    fill: {flex: 1},
+    dialog: {
+      maxHeight: '90%',
+      marginHorizontal: SPACE.l,
+      marginVertical: 0,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.surface,
+    },
+    frame: {flexShrink: 1, marginTop: 0},
+    content: {gap: SPACE.m, padding: SPACE.xl},
+    actions: {justifyContent: 'flex-end', marginTop: SPACE.xs},
+  }),
+);
