@@ -1,0 +1,136 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {confirmLoss, showFailure} from '../../components/dialogs/ask';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {dayOf, MODE_LABELS} from '../../components/labels';
+import {SlotPicture} from '../../components/pictures/SlotPicture';
+import {showSession} from '../../components/showSession';
+import {Touchable} from '../../components/Touchable';
+import {capturesIn} from '../../rules/places';
+import {capitalized, counted} from '../../rules/wording';
+import {deleteSession} from '../../services/sessions/sessions';
+import type {Colors} from '../../theme/colors';
+import {RADIUS, SPACE} from '../../theme/metrics';
+import {themed} from '../../theme/useColors';
+import type {Session, SessionStatus} from '../../types/records';
+import type {Navigation} from '../../types/routes';
+
+const STATUS_COLORS: Record<SessionStatus, keyof Colors> = {
+  capturing: 'warning',
+  ready: 'link',
+  processing: 'link',
+  processed: 'success',
+  failed: 'danger',
+};
+
+export const SessionRow = memo(({session}: {session: Session}) => {
+  const styles = useStyles();
+  const navigation = useNavigation<Navigation>();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A browser ends a drag with a click, which must not open the session.
+  const isSwiped = useRef(false);
+  const {id, name, mode, slots, status, createdAt} = session;
+  const photos = counted(capturesIn(slots).length, 'photo');
+
+  const handleDelete = async () => {
+    const isSure = await confirmLoss(
+      `Delete “${name}”?`,
+      `Its ${photos} and its processed files will be gone for good. Copies that you shared or saved stay.`,
+    );
+    swipeable.current?.close();
+    if (isSure) {
+      await deleteSession(id).catch(showFailure);
+    }
+  };
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableWillOpen={handleDelete}
+      onSwipeableClose={() => (isSwiped.current = false)}
+      renderRightActions={() => (
+        <View style={styles.behind}>
+          <Icon name="delete" color="onFill" />
+        </View>
+      )}>
+      <Card style={styles.card}>
+        <Touchable
+          style={styles.row}
+          onPress={() => isSwiped.current || showSession(navigation, id)}>
+          <SlotPicture
+            session={session}
+            index={Math.max(
+              0,
+              slots.findIndex(slot => slot.capture),
+            )}
+            emptyIcon="cards"
+            style={styles.picture}
+          />
+          <View style={styles.text}>
+            <AppText variant="title" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText variant="detail">
+              {MODE_LABELS[mode]} · {photos}
+            </AppText>
+            <AppText variant="detail">
+              <AppText
+                variant="detail"
+                color={STATUS_COLORS[status]}
+                style={styles.status}>
+                {capitalized(status)}
+              </AppText>
+              {` · ${dayOf(createdAt)}`}
+            </AppText>
+          </View>
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" />
+          </View>
+        </Touchable>
+        <View style={styles.delete}>
+          <IconButton
+            icon="delete-outline"
+            label={`Delete ${name}`}
+            color="detail"
+            onPress={handleDelete}
+          />
+        </View>
+      </Card>
+    </Swipeable>
+  );
+});
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    card: {padding: 0, marginHorizontal: SPACE.l, marginVertical: SPACE.m / 2},
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: SPACE.l,
+      borderRadius: RADIUS.card,
+    },
+    picture: {width: 48, borderRadius: RADIUS.pill},
+    text: {flex: 1, gap: SPACE.xs, marginLeft: SPACE.l, marginRight: SPACE.xs},
+    status: {fontWeight: '600'},
+    chevron: {alignSelf: 'flex-start'},
+    delete: {position: 'absolute', right: 6, bottom: SPACE.xs},
+    behind: {
+      width: 80,
+      alignItems: 'center',
+      justifyContent: 'center',
+      marginRight: SPACE.l,
+      marginVertical: SPACE.m / 2,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.dangerFill,
+    },
+  }),
+);
