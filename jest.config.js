@@ -67,5 +67,10 @@ module.exports = {
     },
     phoneProject('ios'),
     phoneProject('android'),
+    {
+      displayName: 'release',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/release/**/*.test.ts'],
+    },
   ],
 };
