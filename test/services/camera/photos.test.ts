@@ -1,6 +1,7 @@
 import {afterEach, expect, jest, test} from '@jest/globals';
 import {act} from '@testing-library/react-native';
 import fs from 'node:fs';
+import sharp from 'sharp';
 import {phone} from '../../doubles/phone';
 import {camera} from '../../doubles/visionCamera';
 import {ORIENTATIONS} from '../../doubles/visionCamera/frames';
@@ -38,6 +39,22 @@ test('S15: samples and photos agree whichever way a flat phone says it is tilted
     expect(meanDifference(photo, sample)).toBeLessThan(2);
   }
   expect(leftOver()).toEqual([]);
+});
+
+test('a photo is a JPEG of the picture at full size', async () => {
+  const picture = sharp({
+    create: {width: 600, height: 800, channels: 3, background: 'red'},
+  });
+  camera.show(cardOnMat(200), await picture.png().toBuffer());
+  const {driver} = await startCamera();
+
+  await driver.takePhoto('1.jpg');
+
+  const photo = sharp(fs.readFileSync(phone.path('1.jpg')));
+  expect(await photo.metadata()).toMatchObject({
+    format: 'jpeg',
+    autoOrient: {width: 600, height: 800},
+  });
 });
 
 test('the exposure is reported over once, before a slow file is written', async () => {

@@ -9,12 +9,16 @@ export interface FrameJob {
 
 const JPEG_QUALITY = 0.95;
 
+// One for all jobs: Safari caps canvas memory, and is slow to free it.
+const canvas = new OffscreenCanvas(1, 1);
+
 /** Closes the frame, since the camera has only a few to lend. */
 function draw(frame: FrameJob['frame'], {width, height}: Size) {
   try {
-    const context = new OffscreenCanvas(width, height).getContext('2d', {
-      alpha: false,
-    });
+    if (canvas.width !== width || canvas.height !== height) {
+      Object.assign(canvas, {width, height});
+    }
+    const context = canvas.getContext('2d', {alpha: false});
     if (!context) {
       throw new Error(`No canvas of ${width} by ${height} pixels`);
     }
@@ -40,7 +44,7 @@ function makeSample({frame, size}: FrameJob): GreyImage {
 }
 
 function makePhoto({frame, size}: FrameJob): Promise<Blob> {
-  const {canvas} = draw(frame, size);
+  draw(frame, size);
   return canvas.convertToBlob({type: 'image/jpeg', quality: JPEG_QUALITY});
 }
 

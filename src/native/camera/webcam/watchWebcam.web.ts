@@ -53,7 +53,8 @@ export function watchWebcam(
     isSampling = true;
     const timeMs = Date.now();
     const aspect = video.videoWidth / video.videoHeight;
-    const sample = await readSample(video).catch(fail);
+    // One unreadable frame is skipped. The driver notices if all are.
+    const sample = await readSample(video).catch(() => null);
     isSampling = false;
     if (sample && isLive) {
       events.onSample(sample, timeMs, aspect);
