@@ -1,25 +1,6 @@
 import {fileURLToPath} from 'node:url';
-import {defineConfig, type Plugin} from 'vite';
+import {defineConfig} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
-
-/** Comes after the React Native plugin, whose settings it overrides. */
-const skiaInWorkers: Plugin = {
-  name: 'skia-in-workers',
-  enforce: 'post',
-  config: () => ({
-    // A worker has no `window`.
-    define: {global: 'globalThis'},
-    resolve: {
-      // As a list, it is tried before the alias for all of `react-native`.
-      alias: [
-        {
-          find: 'react-native/Libraries/Image/AssetRegistry',
-          replacement: 'react-native-web/dist/modules/AssetRegistry',
-        },
-      ],
-    },
-  }),
-};
 
 const HARMLESS_WARNINGS = [
   // CanvasKit names `fs` and `path`, but asks for them only under Node.
@@ -28,6 +9,9 @@ const HARMLESS_WARNINGS = [
   /module level directive "worklet"/,
 ];
 
+// A slow machine would otherwise print a profile of each build.
+const checks = {bundlerTimings: false};
+
 // Serve this with `vite preview`. The dev server pre-bundles dependencies
 // without Babel, which Reanimated's worklets need.
 export default defineConfig({
@@ -35,11 +19,8 @@ export default defineConfig({
   base: './',
   appType: 'mpa',
   clearScreen: false,
-  plugins: [
-    rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
-    skiaInWorkers,
-  ],
-  worker: {format: 'es', plugins: () => [rnw()]},
+  plugins: [rnw({babel: {plugins: ['react-native-worklets/plugin']}})],
+  worker: {format: 'es', rolldownOptions: {checks}},
   build: {
     outDir: '../dist',
     emptyOutDir: true,
@@ -47,7 +28,7 @@ export default defineConfig({
     // Every screen is in one bundle, as on a phone.
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
-      checks: {pluginTimings: false},
+      checks,
       onLog(level, log, print) {
         if (!HARMLESS_WARNINGS.some(warning => warning.test(log.message))) {
           print(level, log);
