@@ -5,7 +5,10 @@ import {DEMO_URL, WEB_URL} from './test/browser/support/servers';
 // Workers read this file again, and inherit the answer.
 process.env.CHROME_PATH = findChromium();
 
-/** Each port has its own folder, so runs side by side do not collide. */
+/**
+ * Vite serves each config once in a checkout. To test against servers that are
+ * running, set REUSE_SERVERS, DEMO_PORT and WEB_PORT.
+ */
 function buildAndServe(viteConfig: string, url: string) {
   const {port, pathname} = new URL(url);
   const build = `--config ${viteConfig} --outDir ../build/test-${port}`;
