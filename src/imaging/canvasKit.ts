@@ -1,4 +1,5 @@
-// Skia as WebAssembly, for browser workers and for scripts under Node.
+// Skia as WebAssembly, for browser workers and for scripts under Node. Only the
+// drawing API is imported: the package's entry points also load React Native.
 import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
 import startCanvasKit, {type CanvasKitInitOptions} from 'canvaskit-wasm/full';
 import {UPRIGHT} from '../rules/layout/orientation';
