@@ -16,7 +16,7 @@ import type {Job} from '../../src/imaging/threads/Host';
 import {FACE_SIZE} from '../../src/vision/likeness/samePicture';
 import {BareRuntime} from '../doubles/workletsRuntime';
 import {outlineOf} from '../rules/layoutCamera';
-import {quarters, recipeWith} from './pictures';
+import {drawing, recipeWith} from './pictures';
 
 const JOBS: Record<string, Job<any, unknown>> = {
   'detectOutline.ts': detectOutline,
@@ -28,13 +28,11 @@ const JOBS: Record<string, Job<any, unknown>> = {
 
 /** Holds what any of the jobs asks for. */
 async function orderForAnyJob() {
-  const card = quarters({width: 252, height: 352}).extend({
-    top: 90,
-    bottom: 90,
-    left: 70,
-    right: 70,
-    background: 'white',
-  });
+  const card = drawing(
+    {width: 400, height: 530},
+    '<rect x="70" y="90" width="252" height="352" rx="12"/>' +
+      '<circle cx="196" cy="220" r="80" fill="teal"/>',
+  ).flatten({background: 'white'});
   const photo = await openBytes(
     Skia,
     'photo.jpg',
@@ -59,7 +57,7 @@ function answerOf(job: Job<unknown, unknown>, order: unknown) {
   'worklet';
   return inStudio(Skia, studio => {
     const result = job(studio, order);
-    return (result as Partial<SkImage>).encodeToBase64?.() ?? result;
+    return (result as Partial<SkImage> | null)?.encodeToBase64?.() ?? result;
   });
 }
 
