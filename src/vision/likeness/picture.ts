@@ -2,6 +2,7 @@
 
 import type {GreyImage} from '../../types/geometry';
 import {align, travel} from './align';
+import {artworkDisagreement} from './artwork';
 import {readPatch, scaleBox, type Box, type Patch} from './patch';
 import {measureTiles, quantile, type Tile} from './tiles';
 
@@ -17,22 +18,14 @@ export interface Match {
   correlation: number;
   /** How far the picture has moved, in pixels. */
   moved: number;
-  disagreement: number;
 }
 
 /** Leaves out the mat and the border, which every card shares. */
 const FACE_SHARE = 0.8;
-/** In grey levels. Tiles plainer than this have nothing to disagree about. */
-const NOISE = 2;
 /** Glare spoils a few tiles, whereas other artwork changes about half. */
-const TRUSTED_TILES = 0.8;
-const MAX_DISAGREEMENT = 0.15;
+const TRUSTED_TILES = 0.75;
+const MAX_DISAGREEMENT = 0.25;
 const MIN_CORRELATION = 0.6;
-
-function tileDisagreement({contrastA, contrastB, covariance}: Tile): number {
-  const most = contrastA * contrastB;
-  return (most - covariance) / (most + NOISE * NOISE);
-}
 
 function correlationWithin(tiles: Tile[]): number {
   let covariance = 0;
@@ -54,13 +47,16 @@ export function pictureOf(softImage: GreyImage, card: Box): Picture {
 /** Looks for a picture near where it lay, whatever the light is now. */
 export function matchPicture(picture: Picture, softImage: GreyImage): Match {
   const box = align(picture.patch, softImage, picture.box);
-  const tiles = measureTiles(picture.patch, readPatch(softImage, box));
+  const seen = readPatch(softImage, box);
+  const tiles = measureTiles(picture.patch, seen);
   const correlation = correlationWithin(tiles);
-  const disagreement = quantile(tiles.map(tileDisagreement), TRUSTED_TILES);
+  const disagreement = quantile(
+    tiles.map(tile => artworkDisagreement(picture.patch, seen, tile)),
+    TRUSTED_TILES,
+  );
   return {
     same: correlation > MIN_CORRELATION && disagreement < MAX_DISAGREEMENT,
     correlation,
     moved: travel(picture.box, box),
-    disagreement,
   };
 }

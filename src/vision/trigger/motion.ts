@@ -5,6 +5,9 @@ import {measureTiles, quantile, type Tile} from '../likeness/tiles';
 const CONTRAST_FLOOR = 50;
 const MAX_NOISE = 3;
 
+/** More than noise, light or slight refocusing gives, whatever the seller's threshold. */
+export const CLEAR_MOTION = 0.1;
+
 /** The root mean square difference once both tiles are equally bright. */
 function changeIn(tile: Tile): number {
   const gain = (tile.meanA + 1) / (tile.meanB + 1);

@@ -7,25 +7,29 @@ const CREEP = 2;
 export interface Stillness {
   moving: boolean;
   stillMs: number;
+  stillSamples: number;
 }
 
 export type StillnessClock = (view: Patch, timeMs: number) => Stillness;
 
 /** Times stillness from the last sample that differed from the one before it. */
 export function createStillnessClock(threshold: number): StillnessClock {
-  let previous: Patch | null = null;
-  let arrival: {view: Patch; timeMs: number} | null = null;
+  let rest: {
+    first: Patch;
+    latest: Patch;
+    sinceMs: number;
+    samples: number;
+  } | null = null;
 
   return (view, timeMs) => {
     const moving =
-      previous !== null &&
-      arrival !== null &&
-      (motionBetween(view, previous) > threshold ||
-        motionBetween(view, arrival.view) > CREEP * threshold);
-    if (moving || !arrival || timeMs < arrival.timeMs) {
-      arrival = {view, timeMs};
-    }
-    previous = view;
-    return {moving, stillMs: timeMs - arrival.timeMs};
+      rest !== null &&
+      (motionBetween(view, rest.latest) > threshold ||
+        motionBetween(view, rest.first) > CREEP * threshold);
+    rest =
+      moving || !rest || timeMs < rest.sinceMs
+        ? {first: view, latest: view, sinceMs: timeMs, samples: 0}
+        : {...rest, latest: view, samples: rest.samples + 1};
+    return {moving, stillMs: timeMs - rest.sinceMs, stillSamples: rest.samples};
   };
 }
