@@ -123,7 +123,7 @@ export function findBoxes(lines: Line[], edges: EdgeMap): Box[] {
             closed.push({
               sides: [top, line, bottom, other.line],
               backing,
-              promise: backing + 0.15 * Math.log(area),
+              promise: backing + 0.1 * Math.log(area),
             });
           }
         }

@@ -13,6 +13,7 @@ import {findLeads} from './leads';
 import type {Lead} from './leads';
 import {gap, quadArea} from './lines';
 import {ratioError, slantOf, trueShape} from './perspective';
+import type {Sketch} from './sketch';
 import {CARD_WEIGHTS} from './weights';
 
 export const CARD_WIDTH_MM = 63;
@@ -54,13 +55,15 @@ function candidatesNear(
       judgeCardCorner(photo, arriving, leaving, point, pixelsAMm),
     outline: (quad, edges) => {
       const shape = trueShape(quad, photo);
-      const error = ratioError(shape, ratio);
+      const slack = 1 + 6 * (Math.min(1.5, slantOf(quad)) - 1);
+      const error = ratioError(shape, ratio) / slack;
       return weigh(
         {
           found: 1,
           offRatio: Math.log(1 + (Math.min(error, 0.08) / 0.02) ** 2),
-          offAnyRatio: Math.min(error, ratioError(shape, NARROW_RATIO)) * 20,
-          sheared: Math.log(1 + (shape.shear / 0.015) ** 2),
+          offAnyRatio:
+            Math.min(error, ratioError(shape, NARROW_RATIO) / slack) * 20,
+          sheared: Math.log(1 + (shape.shear / slack / 0.015) ** 2),
           slanted: 5 * (Math.min(2, slantOf(quad)) - 1),
           large:
             Math.log(Math.max(1, quadArea(quad)) / photo.pixels.length) + 1.5,
@@ -84,6 +87,7 @@ function candidatesNear(
             2,
             Math.abs(edges[1].borderMm - edges[3].borderMm),
           ),
+          allBordered: 3 * edges.map(e => e.evidence.cues.bordered).sort()[1],
           carriesOn: 3 * carriesOn(edges) ** 2,
           lag: 10 * (first.promise - lead.promise),
           printed: 3 * (Math.min(0.6, lead.printed) - 0.6),
@@ -95,8 +99,12 @@ function candidatesNear(
 }
 
 /** Every outline that may be the card's, best first. */
-export function cardCandidates(photo: Photo, ratio: number): Candidate[] {
-  const leads = findLeads(photo, ratio);
+export function cardCandidates(
+  photo: Photo,
+  sketch: Sketch,
+  ratio: number,
+): Candidate[] {
+  const leads = findLeads(sketch, ratio);
   return leads
     .flatMap(lead => candidatesNear(lead, leads[0], photo, ratio))
     .sort((a, b) => b.score - a.score);

@@ -66,8 +66,26 @@ export function cardEdges(band: Band): CardEdge[] {
         : a,
     traces[0],
   );
+  const bordered = traces.map(trace => {
+    const mid = flank(band, trace, -1.3);
+    const rough =
+      patchiness(band, mid) +
+      flankGap(band, flank(band, trace, -0.9), flank(band, trace, -1.7));
+    return Math.max(
+      ...traces.map(
+        other =>
+          (degree(other.unbroken, 0.2, 0.7) *
+            degree(Math.abs(other.driftMm - trace.driftMm), 2, 0.7) *
+            degree(Math.abs(other.outMm - trace.outMm + 3), 1.6, 0.9) *
+            other.strength) /
+          (other.strength + rough + 10),
+      ),
+    );
+  });
   return traces.map((trace, index) => {
-    const inner = flank(band, trace, -Math.max(0.8, 2 * band.rowMm));
+    let isFrame = 0,
+      sleeved = 0;
+    const inner = flank(band, trace, -Math.max(1, 2 * band.rowMm));
     const deeper = flank(band, trace, -1.7);
     const outer = flank(band, trace, Math.max(1, 2 * band.rowMm));
     const ground = flank(band, trace, 8);
@@ -98,9 +116,19 @@ export function cardEdges(band: Band): CardEdge[] {
           other.unbroken * share * degree(-away, 2, 1.2),
         );
         anyInside += solid[o];
+        sleeved = Math.max(
+          sleeved,
+          bordered[o] * other.unbroken * degree(share, 0.2, 0.7),
+        );
         if (q > 0.45 && away < -1.2) borderMm = Math.min(borderMm, -away);
       } else {
         const q = solid[o] * parallel;
+        isFrame = Math.max(
+          isFrame,
+          bordered[o] *
+            degree(other.unbroken, 0.2, 0.7) *
+            degree(Math.abs(away - 3), 1.6, 0.9),
+        );
         rimOutside = Math.max(rimOutside, q * degree(away, 2.4, 1.8));
         borderOutside = Math.max(
           borderOutside,
@@ -147,6 +175,9 @@ export function cardEdges(band: Band): CardEdge[] {
       darkOutside:
         degree(outside[0] / groundColour[0], 1, 0.6) *
         degree(inside[0] / outside[0], 1, 1.2),
+      bordered: bordered[index],
+      isFrame,
+      sleeved,
       framed,
       framedFar,
       rimOutside,

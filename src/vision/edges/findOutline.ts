@@ -5,6 +5,7 @@ import {cardCandidates} from './card';
 import {openPhoto} from './colours';
 import {nearestCorner, startingAt} from './lines';
 import {degree} from './numbers';
+import {sketchOf} from './sketch';
 import {verdictOn} from './verdict';
 
 /** The long side, in pixels, of the picture that the detector wants. A smaller one also works. */
@@ -24,7 +25,8 @@ function normalised(quad: Quad, {width, height}: Size): Quad {
  * `ratio` is the shape's width over its height; the card may lie either way.
  */
 export function findOutline(image: ColorImage, ratio: number): Quad | null {
-  const verdict = verdictOn(cardCandidates(openPhoto(image), ratio));
+  const photo = openPhoto(image);
+  const verdict = verdictOn(cardCandidates(photo, sketchOf(photo), ratio));
   return verdict && verdict.confidence >= LEAST_CONFIDENCE
     ? normalised(verdict.quad, image)
     : null;

@@ -3,17 +3,16 @@
 import type {Quad} from '../../types/geometry';
 import {findBoxes} from './boxes';
 import type {Box} from './boxes';
-import type {Photo} from './colours';
-import {edgeMapOf} from './edgeMap';
 import type {EdgeMap} from './edgeMap';
 import {mismatch, quadArea, startingAt} from './lines';
-import {miniatureOf} from './miniature';
 import {planeOf, ratioError, slantOf, trueShape} from './perspective';
-import {longLines} from './strokes';
+import {toPhoto} from './sketch';
+import type {Sketch} from './sketch';
 
+const MOST_PLACES = 8;
 const MOST_LEADS = 3;
 /** A box this far behind the best is not worth a close look. */
-const MOST_LAG = 0.3;
+const MOST_LAG = 0.2;
 /** Boxes nearer than this share of a diagonal lead to the same edges. */
 const SAME_PLACE = 0.09;
 const MOST_SLANT = 1.8;
@@ -63,35 +62,34 @@ function printedShare(quad: Quad, {slope, width}: EdgeMap): number {
 }
 
 /** The few places in the photo that deserve a close look, likeliest first. */
-export function findLeads(photo: Photo, ratio: number): Lead[] {
-  const miniature = miniatureOf(photo);
-  const edges = edgeMapOf(miniature);
-  const ranked = findBoxes(longLines(edges), edges)
+export function findLeads(sketch: Sketch, ratio: number): Lead[] {
+  const {edges, lines} = sketch;
+  const ranked = findBoxes(lines, edges)
     .filter(box => slantOf(box.quad) < MOST_SLANT)
     .map(box => ({quad: box.quad, promise: promiseOf(box, edges, ratio)}))
     .sort((a, b) => b.promise - a.promise);
 
-  const chosen: typeof ranked = [];
+  const places: typeof ranked = [];
   for (const box of ranked) {
     if (
-      chosen.length === MOST_LEADS ||
-      box.promise < ranked[0].promise - MOST_LAG
+      places.length < MOST_PLACES &&
+      places.every(({quad}) => mismatch(quad, box.quad) > SAME_PLACE)
     ) {
-      break;
-    }
-    if (chosen.every(({quad}) => mismatch(quad, box.quad) > SAME_PLACE)) {
-      chosen.push(box);
+      places.push(box);
     }
   }
 
-  return chosen.map(({quad, promise}) => ({
-    quad: startingAt(quad, trueShape(quad, edges).aspect < 1 ? 0 : 1).map(
-      ({x, y}) => ({
-        x: (x + 0.5) * miniature.shrink,
-        y: (y + 0.5) * miniature.shrink,
-      }),
-    ) as Quad,
-    promise,
-    printed: printedShare(quad, edges),
-  }));
+  const leads = places
+    .map(({quad, promise}) => ({
+      quad: toPhoto(
+        sketch,
+        startingAt(quad, trueShape(quad, edges).aspect < 1 ? 0 : 1),
+      ),
+      promise: promise + 0.5 * Math.min(0.5, printedShare(quad, edges)),
+      printed: printedShare(quad, edges),
+    }))
+    .sort((a, b) => b.promise - a.promise);
+  return leads
+    .slice(0, MOST_LEADS)
+    .filter(lead => lead.promise > leads[0].promise - MOST_LAG);
 }

@@ -4,7 +4,7 @@ import type {Point, Quad, Size} from '../../types/geometry';
 import {triangleArea} from './lines';
 
 /** Focal lengths in picture lengths, from a phone's main lens to a zoomed one. */
-const FOCAL_LENGTHS = [0.75, 1, 1.5];
+const FOCAL_LENGTHS = [0.7, 0.85, 1.1, 1.6];
 
 /** An outline as it would look from straight above. */
 export interface TrueShape {
@@ -49,6 +49,15 @@ export function planeOf(quad: Quad): (u: number, v: number) => Point {
       y: (origin * quad[0].y + across * quad[1].y + down * quad[3].y) / total,
     };
   };
+}
+
+/** The `v` of `planeOf` at which a point of the picture lies. */
+export function depthInto(quad: Quad, point: Point): number {
+  const far = cornerDistances(quad);
+  const origin = triangleArea(point, quad[1], quad[3]) / far[0];
+  const across = triangleArea(quad[0], point, quad[3]) / far[1];
+  const down = triangleArea(quad[0], quad[1], point) / far[3];
+  return down / (origin + across + down);
 }
 
 /** The lens is unknown, so this takes the one that makes the corners squarest. */

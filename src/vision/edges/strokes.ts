@@ -21,9 +21,28 @@ interface Stroke {
   axis: Line;
   start: Point;
   end: Point;
+  /** Its length, counting for more where the edge is bold. */
+  merit: number;
 }
 
-function strokeOf(sums: Moments): Stroke {
+function strokeOf(
+  members: Int32Array,
+  count: number,
+  {slope, width}: EdgeMap,
+): Stroke {
+  const sums = {count, x: 0, y: 0, xx: 0, xy: 0, yy: 0};
+  let slopes = 0;
+  for (let member = 0; member < count; member++) {
+    const at = members[member];
+    const x = at % width;
+    const y = (at - x) / width;
+    sums.x += x;
+    sums.y += y;
+    sums.xx += x * x;
+    sums.xy += x * y;
+    sums.yy += y * y;
+    slopes += slope[at];
+  }
   const axis = mainAxis(sums);
   const halfX = (axis.dx * sums.count) / 2;
   const halfY = (axis.dy * sums.count) / 2;
@@ -32,25 +51,13 @@ function strokeOf(sums: Moments): Stroke {
     axis,
     start: {x: axis.x - halfX, y: axis.y - halfY},
     end: {x: axis.x + halfX, y: axis.y + halfY},
+    merit: count * (slopes / count) ** 0.4,
   };
 }
 
-function momentsOf(members: Int32Array, count: number, width: number): Moments {
-  const sums = {count, x: 0, y: 0, xx: 0, xy: 0, yy: 0};
-  for (let member = 0; member < count; member++) {
-    const x = members[member] % width;
-    const y = (members[member] - x) / width;
-    sums.x += x;
-    sums.y += y;
-    sums.xx += x * x;
-    sums.xy += x * y;
-    sums.yy += y * y;
-  }
-  return sums;
-}
-
 /** Groups touching edge pixels that face the same way, longest first. */
-function findStrokes({slope, heading, crests, width}: EdgeMap): Stroke[] {
+function findStrokes(edges: EdgeMap): Stroke[] {
+  const {slope, heading, crests, width} = edges;
   const free = slope.slice();
   const members = new Int32Array(crests.length);
   const neighbours = [
@@ -89,12 +96,10 @@ function findStrokes({slope, heading, crests, width}: EdgeMap): Stroke[] {
       }
     }
     if (count >= FEWEST_STROKE_PIXELS) {
-      strokes.push(strokeOf(momentsOf(members, count, width)));
+      strokes.push(strokeOf(members, count, edges));
     }
   }
-  return strokes
-    .sort((a, b) => b.sums.count - a.sums.count)
-    .slice(0, MOST_STROKES);
+  return strokes.sort((a, b) => b.merit - a.merit).slice(0, MOST_STROKES);
 }
 
 /** Takes every shorter stroke in line with the seed, across gaps left by glare or a finger. */
@@ -102,8 +107,8 @@ function joinInLine(
   strokes: Stroke[],
   seed: number,
   taken: Uint8Array,
-): Moments {
-  let {sums, axis} = strokes[seed];
+): Stroke {
+  let {sums, axis, merit} = strokes[seed];
   for (let other = seed + 1; other < strokes.length; other++) {
     const stroke = strokes[other];
     const aside =
@@ -125,17 +130,18 @@ function joinInLine(
     if (tips.every(tip => gapToLine(tip, joinedAxis) < 0.9)) {
       sums = joined;
       axis = joinedAxis;
+      merit += stroke.merit;
       taken[other] = 1;
     }
   }
-  return sums;
+  return {...strokes[seed], sums, axis, merit};
 }
 
 /** The picture's longest straight lines, however faint. */
 export function longLines(edges: EdgeMap): Line[] {
   const strokes = findStrokes(edges);
   const taken = new Uint8Array(strokes.length);
-  const joined: Moments[] = [];
+  const joined: Stroke[] = [];
   for (
     let seed = 0;
     seed < strokes.length && joined.length < MOST_SEEDS;
@@ -147,11 +153,10 @@ export function longLines(edges: EdgeMap): Line[] {
   }
 
   const lines: Line[] = [];
-  for (const sums of joined.sort((a, b) => b.count - a.count)) {
+  for (const {sums, axis: line} of joined.sort((a, b) => b.merit - a.merit)) {
     if (sums.count < FEWEST_LINE_PIXELS || lines.length === MOST_LINES) {
-      break;
+      continue;
     }
-    const line = mainAxis(sums);
     const sameWay = lines.filter(
       kept => Math.abs(kept.dx * line.dy - kept.dy * line.dx) < 0.3,
     );

@@ -1,0 +1,36 @@
+'worklet';
+
+import type {Quad} from '../../types/geometry';
+import type {Photo} from './colours';
+import {edgeMapOf} from './edgeMap';
+import type {EdgeMap} from './edgeMap';
+import type {Line} from './lines';
+import {miniatureOf} from './miniature';
+import {longLines} from './strokes';
+
+/** A photo's edges and long lines, in the pixels of its miniature. */
+export interface Sketch {
+  edges: EdgeMap;
+  lines: Line[];
+  shrink: number;
+}
+
+export function sketchOf(photo: Photo): Sketch {
+  const miniature = miniatureOf(photo);
+  const edges = edgeMapOf(miniature);
+  return {edges, lines: longLines(edges), shrink: miniature.shrink};
+}
+
+export function toPhoto({shrink}: Sketch, quad: Quad): Quad {
+  return quad.map(({x, y}) => ({
+    x: (x + 0.5) * shrink,
+    y: (y + 0.5) * shrink,
+  })) as Quad;
+}
+
+export function toSketch({shrink}: Sketch, quad: Quad): Quad {
+  return quad.map(({x, y}) => ({
+    x: x / shrink - 0.5,
+    y: y / shrink - 0.5,
+  })) as Quad;
+}
