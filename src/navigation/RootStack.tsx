@@ -1,10 +1,13 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type NavigationState,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {dismissQuestion} from '../components/dialogs/ask';
+import {backButton} from '../native/backButton';
 import {CalibrationScreen} from '../screens/calibration/CalibrationScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
 import {CornersScreen} from '../screens/corners/CornersScreen';
@@ -52,11 +55,22 @@ export function RootStack() {
     [sessionId],
   );
 
+  const navigation = useNavigationContainerRef();
+  const handleStateChange = (state?: NavigationState) => {
+    setSessionId(sessionInView(state));
+    backButton.setHandler(
+      navigation.canGoBack()
+        ? () => dismissQuestion() || navigation.goBack()
+        : null,
+    );
+  };
+
   return (
     <NavigationContainer
+      ref={navigation}
       theme={theme}
       documentTitle={{enabled: false}}
-      onStateChange={state => setSessionId(sessionInView(state))}>
+      onStateChange={handleStateChange}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewSession" component={NewSessionScreen} />

@@ -100,3 +100,8 @@ export interface Instance {
    */
   claim(onWait: () => void): Promise<void>;
 }
+
+export interface BackButton {
+  /** What a browser's Back does. With null, it leaves the app. */
+  setHandler(onBack: (() => void) | null): void;
+}

@@ -45,6 +45,13 @@ export function ask<const Label extends string>(
   });
 }
 
+/** False when no question is on screen. */
+export function dismissQuestion(): boolean {
+  const question = useDialogs.getState().questions.at(0);
+  question?.answer(null);
+  return !!question;
+}
+
 export async function confirmLoss(
   title: string,
   message: string,
