@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {Colors} from '../theme/colors';
 import {CONTROL_HEIGHT, RADIUS, SPACE} from '../theme/metrics';
 import {themed} from '../theme/useColors';
@@ -12,6 +12,9 @@ const LABEL_COLORS = {
   secondary: 'link',
   plain: 'link',
 } satisfies Record<string, keyof Colors>;
+
+/** Two fit on the narrowest phone, and large text gets a row of its own. */
+const FILL_WIDTH = 116;
 
 interface Props extends Action {
   label: string;
@@ -32,14 +35,15 @@ export function Button({
   ...action
 }: Props) {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const color = LABEL_COLORS[kind];
   return (
     <Touchable
       aria-label={label}
       style={[
         styles.button,
-        kind !== 'plain' && styles[kind],
-        fills && styles.fills,
+        styles[kind],
+        fills && [styles.fills, {flexBasis: FILL_WIDTH * fontScale}],
         large && styles.large,
       ]}
       {...action}>
@@ -64,14 +68,15 @@ const useStyles = themed(colors =>
       minHeight: CONTROL_HEIGHT,
       minWidth: 64,
       maxWidth: '100%',
-      paddingHorizontal: SPACE.m,
+      paddingHorizontal: SPACE.l,
       paddingVertical: SPACE.xs,
       borderRadius: RADIUS.control,
     },
     primary: {backgroundColor: colors.fill},
     danger: {backgroundColor: colors.dangerFill},
     secondary: {backgroundColor: colors.linkTint},
-    fills: {flexGrow: 1, minWidth: '40%'},
+    plain: {paddingHorizontal: SPACE.m},
+    fills: {flexGrow: 1, paddingHorizontal: SPACE.s},
     large: {minHeight: 64},
     label: {flexShrink: 1, textAlign: 'center'},
   }),

@@ -5,7 +5,10 @@ import {SPACE} from '../theme/metrics';
 /** The controls under a picture. They scroll before they squeeze it out. */
 export function ControlPanel({children}: {children: ReactNode}) {
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+    <ScrollView
+      tabIndex={0}
+      style={styles.panel}
+      contentContainerStyle={styles.content}>
       {children}
     </ScrollView>
   );

@@ -29,7 +29,7 @@ export function ListRow({
     <>
       <Icon name={icon} />
       <View style={styles.text}>
-        <AppText>{title}</AppText>
+        <AppText variant="label">{title}</AppText>
         {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
       </View>
       {children}
@@ -54,9 +54,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.l,
-    minHeight: 52,
-    paddingVertical: SPACE.m,
+    minHeight: 56,
+    paddingVertical: SPACE.xs,
   },
-  inset: {paddingHorizontal: SPACE.l},
+  inset: {paddingHorizontal: SPACE.l, paddingVertical: SPACE.m},
   text: {flex: 1, gap: 2},
 });

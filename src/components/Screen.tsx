@@ -31,7 +31,7 @@ export function Screen({title, subtitle, actions, footer, children}: Props) {
       {isFocused && (
         <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
       )}
-      <View style={[styles.header, {paddingTop: top + SPACE.xs}]}>
+      <View style={[styles.header, {paddingTop: top + SPACE.s}]}>
         {!isHome && (
           <IconButton
             icon="arrow-left"
@@ -79,7 +79,7 @@ const useStyles = themed(colors => {
       flexDirection: 'row',
       alignItems: 'center',
       paddingHorizontal: SPACE.s,
-      paddingBottom: SPACE.xs,
+      paddingBottom: SPACE.s,
       borderBottomWidth: 1,
     },
     title: {flex: 1, marginHorizontal: SPACE.s},

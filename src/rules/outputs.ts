@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit/math';
 import type {OutputFile, Session} from '../types/records';
 import {fileNameAt} from './fileNames';
 import {placeAt} from './places';
@@ -57,7 +58,7 @@ export function splitByCards(
   const parts: OutputFile[][] = [];
   let weight = Infinity;
   for (const card of groupByCard(files)) {
-    const cardWeight = card.reduce((sum, file) => sum + weigh(file), 0);
+    const cardWeight = sumBy(card, weigh);
     if (weight + cardWeight > limit) {
       parts.push([]);
       weight = 0;

@@ -9,11 +9,11 @@ export interface Slip {
 
 interface Recurrence {
   count: number;
-  /** The different pictures that lie next to this one. */
-  neighbours: Set<string>;
+  /** The different pictures that come right after this one. */
+  followers: Set<string>;
 }
 
-/** A back lies beside many fronts. A run of copies lies beside one back. */
+/** Many different fronts follow a back, but one back follows a run of copies. */
 const BACK_EVIDENCE = 3;
 /** With no sure back, a longer gap says that backs differ, not that one slipped. */
 const LONGEST_UNSURE_GAP = 3;
@@ -23,17 +23,16 @@ function alternatingLooks(looks: Looks): Map<string, Recurrence> {
   looks.forEach((look, index) => {
     const alternates = look === looks[index + 2] && look !== looks[index + 1];
     if (look && alternates && !found.has(look)) {
-      found.set(look, {count: 0, neighbours: new Set()});
+      found.set(look, {count: 0, followers: new Set()});
     }
   });
   looks.forEach((look, index) => {
     const recurrence = look && found.get(look);
     if (recurrence) {
       recurrence.count++;
-      for (const neighbour of [looks[index - 1], looks[index + 1]]) {
-        if (neighbour && neighbour !== look) {
-          recurrence.neighbours.add(neighbour);
-        }
+      const next = looks[index + 1];
+      if (next && next !== look) {
+        recurrence.followers.add(next);
       }
     }
   });
@@ -43,15 +42,14 @@ function alternatingLooks(looks: Looks): Map<string, Recurrence> {
 /** The pictures that keep the rhythm, and whether they are surely backs. */
 function findBeat(looks: Looks): {markers: Set<string>; areBacks: boolean} {
   const ranked = [...alternatingLooks(looks)].sort(
-    ([, a], [, b]) =>
-      b.neighbours.size - a.neighbours.size || b.count - a.count,
+    ([, a], [, b]) => b.followers.size - a.followers.size || b.count - a.count,
   );
   const backs = new Set<string>();
-  for (const [look, {count, neighbours}] of ranked) {
+  for (const [look, {count, followers}] of ranked) {
     const isBack =
       count >= BACK_EVIDENCE &&
-      neighbours.size >= BACK_EVIDENCE &&
-      ![...backs].some(back => neighbours.has(back));
+      followers.size >= BACK_EVIDENCE &&
+      ![...backs].some(back => followers.has(back));
     if (isBack) {
       backs.add(look);
     }

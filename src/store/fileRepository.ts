@@ -65,9 +65,12 @@ export function createFileRepository(): Repository {
 
     async save(records) {
       await promoteNext();
+      if (current === MAIN) {
+        // NEXT takes its room, so a session can be deleted on a full disk.
+        await files.remove(BACKUP);
+      }
       await files.writeAscii(NEXT, recordsToText(records));
       if (current === MAIN) {
-        await files.remove(BACKUP);
         await files.move(MAIN, BACKUP);
       }
       // With no MAIN, NEXT is what opens: the save holds even if this fails.

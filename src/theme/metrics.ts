@@ -12,7 +12,7 @@ export const TYPE = {
   heading: {fontSize: 20, fontWeight: '600'},
   title: {fontSize: 18, fontWeight: '600'},
   label: {fontSize: 16, fontWeight: '600'},
-  body: {fontSize: 16},
-  detail: {fontSize: 14},
+  body: {fontSize: 16, lineHeight: 22},
+  detail: {fontSize: 14, lineHeight: 19},
   caption: {fontSize: 12, fontWeight: '600'},
 } satisfies Record<string, TextStyle>;

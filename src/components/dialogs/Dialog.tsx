@@ -13,6 +13,8 @@ interface Props {
   onDismiss(): void;
   dismissLabel?: string;
   actions?: ReactNode;
+  /** One action a line, for more than fit side by side. */
+  stacked?: boolean;
   children?: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function Dialog({
   onDismiss,
   dismissLabel = 'Cancel',
   actions,
+  stacked,
   children,
 }: Props) {
   const styles = useStyles();
@@ -42,7 +45,7 @@ export function Dialog({
                     {title}
                   </AppText>
                   {children}
-                  <Row style={styles.actions}>
+                  <Row style={[styles.actions, stacked && styles.stacked]}>
                     <Button
                       kind="plain"
                       label={dismissLabel}
@@ -73,5 +76,10 @@ const useStyles = themed(colors =>
     frame: {flexShrink: 1, marginTop: 0},
     content: {gap: SPACE.m, padding: SPACE.xl},
     actions: {justifyContent: 'flex-end', marginTop: SPACE.xs},
+    stacked: {
+      flexDirection: 'column-reverse',
+      flexWrap: 'nowrap',
+      alignItems: 'stretch',
+    },
   }),
 );

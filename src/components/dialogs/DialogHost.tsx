@@ -22,6 +22,7 @@ export function DialogHost() {
     <Dialog
       title={title}
       dismissLabel={dismissLabel}
+      stacked={choices.length > 1}
       onDismiss={() => answer(null)}
       actions={choices.map(choice => (
         <Button

@@ -1,7 +1,7 @@
+import {clamp} from 'es-toolkit/math';
 import Slider from '@react-native-community/slider';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {clamp} from '../../rules/clamp';
 import type {Range} from '../../rules/limits';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {useColors} from '../../theme/useColors';

@@ -1,7 +1,7 @@
+import {clamp} from 'es-toolkit/math';
 import {Platform} from 'react-native';
 import type {CameraController, CameraDevice} from 'react-native-vision-camera';
 import type {CameraControls} from '../../types/camera';
-import {clamp} from './clamp';
 
 const FULL_BIAS_EV = 2;
 

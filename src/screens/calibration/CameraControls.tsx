@@ -1,3 +1,4 @@
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Choices} from '../../components/forms/Choices';
 import {Field} from '../../components/forms/Field';
@@ -28,6 +29,12 @@ export function CameraControls({abilities, settings, onChange}: Props) {
   const ifLockable = (hint: string) => (abilities.lock ? hint : undefined);
   return (
     <>
+      {!abilities.lock && (
+        <AppText variant="detail">
+          This camera can’t lock its focus and exposure, so brightness may vary
+          between cards.
+        </AppText>
+      )}
       {maxZoom > 1 ? (
         <SliderField
           label="Zoom"

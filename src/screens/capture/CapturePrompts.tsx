@@ -70,9 +70,9 @@ export function CapturePrompts({shooter, session, place, isRetake}: Props) {
 const styles = StyleSheet.create({
   prompts: {
     position: 'absolute',
-    left: SPACE.s,
-    right: SPACE.s,
-    bottom: SPACE.s,
+    left: SPACE.l,
+    right: SPACE.l,
+    bottom: SPACE.l,
     maxHeight: '80%',
   },
   content: {gap: SPACE.s},

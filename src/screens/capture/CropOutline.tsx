@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   ReduceMotion,
+  useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -26,6 +27,7 @@ export function CropOutline({
 }) {
   const cue = useStore(shooter.store, state => state.cue);
   const opacity = useSharedValue(0);
+  const fading = useAnimatedStyle(() => ({opacity: opacity.get()}));
   useEffect(() => {
     if (cue) {
       opacity.set(1);
@@ -35,12 +37,11 @@ export function CropOutline({
 
   return (
     <View style={[placeOn(boothCrop(session) ?? WHOLE_FRAME), styles.outline]}>
-      <Animated.View
-        style={[
-          styles.flash,
-          {opacity, borderColor: OVERLAY[cue?.tone ?? 'front']},
-        ]}
-      />
+      {cue && (
+        <Animated.View
+          style={[styles.flash, {borderColor: OVERLAY[cue.tone]}, fading]}
+        />
+      )}
     </View>
   );
 }
@@ -49,6 +50,7 @@ const styles = StyleSheet.create({
   outline: {
     borderWidth: 2,
     borderColor: OVERLAY.line,
+    boxShadow: `0 0 0 1.5px ${OVERLAY.shade}`,
     borderRadius: RADIUS.control,
   },
   flash: {flex: 1, margin: -2, borderWidth: 12, borderRadius: RADIUS.control},

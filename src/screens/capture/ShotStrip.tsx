@@ -1,7 +1,7 @@
+import {clamp} from 'es-toolkit/math';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {SlotPicture} from '../../components/pictures/SlotPicture';
-import {clamp} from '../../rules/clamp';
 import {
   describePlace,
   frontIndexOf,

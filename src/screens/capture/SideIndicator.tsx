@@ -35,6 +35,7 @@ export function SideIndicator({place, mode}: {place: Place; mode: Mode}) {
   return (
     <AppText
       role="heading"
+      variant="screenTitle"
       aria-live="polite"
       allowFontScaling={false}
       adjustsFontSizeToFit
@@ -47,5 +48,5 @@ export function SideIndicator({place, mode}: {place: Place; mode: Mode}) {
 }
 
 const styles = StyleSheet.create({
-  text: {fontWeight: 'bold', textAlign: 'center', paddingVertical: SPACE.xs},
+  text: {textAlign: 'center', paddingVertical: SPACE.xs},
 });

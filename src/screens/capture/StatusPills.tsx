@@ -66,9 +66,9 @@ export function StatusPills({
 const styles = StyleSheet.create({
   pills: {
     position: 'absolute',
-    top: SPACE.s,
-    left: SPACE.s,
-    right: SPACE.s,
+    top: SPACE.l,
+    left: SPACE.l,
+    right: SPACE.l,
     alignItems: 'flex-start',
   },
   status: {flex: 1},

@@ -1,4 +1,4 @@
-import {clamp} from '../../rules/clamp';
+import {clamp} from 'es-toolkit/math';
 import {cornersOf} from '../../rules/crops';
 import type {Point, Quad, Rect, Size} from '../../types/geometry';
 import type {CropRegion} from '../../types/records';

@@ -17,7 +17,7 @@ import {capturesIn} from '../../rules/places';
 import {capitalized, counted} from '../../rules/wording';
 import {deleteSession} from '../../services/sessions/sessions';
 import type {Colors} from '../../theme/colors';
-import {RADIUS, SPACE} from '../../theme/metrics';
+import {RADIUS, SPACE, TOUCH_TARGET} from '../../theme/metrics';
 import {themed} from '../../theme/useColors';
 import type {Session, SessionStatus} from '../../types/records';
 import type {Navigation} from '../../types/routes';
@@ -92,9 +92,7 @@ export const SessionRow = memo(({session}: {session: Session}) => {
               {` · ${dayOf(createdAt)}`}
             </AppText>
           </View>
-          <View style={styles.chevron}>
-            <Icon name="chevron-right" />
-          </View>
+          <Icon name="chevron-right" />
         </Touchable>
         <View style={styles.delete}>
           <IconButton
@@ -111,18 +109,28 @@ export const SessionRow = memo(({session}: {session: Session}) => {
 
 const useStyles = themed(colors =>
   StyleSheet.create({
-    card: {padding: 0, marginHorizontal: SPACE.l, marginVertical: SPACE.m / 2},
+    card: {
+      justifyContent: 'center',
+      padding: 0,
+      marginHorizontal: SPACE.l,
+      marginVertical: SPACE.m / 2,
+    },
     row: {
       flexDirection: 'row',
       alignItems: 'center',
       padding: SPACE.l,
+      paddingRight: SPACE.s,
       borderRadius: RADIUS.card,
     },
     picture: {width: 48, borderRadius: RADIUS.pill},
-    text: {flex: 1, gap: SPACE.xs, marginLeft: SPACE.l, marginRight: SPACE.xs},
+    text: {
+      flex: 1,
+      gap: 2,
+      marginLeft: SPACE.m,
+      marginRight: TOUCH_TARGET - SPACE.s,
+    },
     status: {fontWeight: '600'},
-    chevron: {alignSelf: 'flex-start'},
-    delete: {position: 'absolute', right: 6, bottom: SPACE.xs},
+    delete: {position: 'absolute', right: SPACE.xl + SPACE.xs},
     behind: {
       width: 80,
       alignItems: 'center',

@@ -36,6 +36,7 @@ export function PartsDialog({
       <AppText color="detail">{job.reason}</AppText>
       <View>
         {job.parts.map((part, index) => {
+          const [first, last] = cardRange(part);
           const wasOpened = opened.includes(index);
           const state =
             sending === index ? ' · Preparing…' : wasOpened ? ' · Opened' : '';
@@ -43,7 +44,9 @@ export function PartsDialog({
             <ListRow
               key={index}
               icon={wasOpened ? 'check' : 'share-variant'}
-              title={`Cards ${cardRange(part).join(' to ')}`}
+              title={
+                first === last ? `Card ${first}` : `Cards ${first} to ${last}`
+              }
               subtitle={counted(part.length, 'file') + state}
               flush
               disabled={sending !== null}

@@ -1,4 +1,5 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {DEFAULT_CAMERA} from '../../rules/defaults';
 import type {CameraEvents, CameraState, ShotOptions} from '../../types/camera';
 import type {Point} from '../../types/geometry';
 import type {CameraSettings} from '../../types/records';
@@ -24,14 +25,6 @@ export interface CameraDriver {
   takePhoto(path: string, shot?: ShotOptions): Promise<void>;
 }
 
-const AUTOMATIC: CameraSettings = {
-  focus: null,
-  exposureBias: 0,
-  whiteBalance: 'auto',
-  zoom: 1,
-  torch: false,
-};
-
 export function createCameraDriver(listener: SampleListener): CameraDriver {
   const store = createStore<CameraState>(() => ({
     phase: 'starting',
@@ -41,7 +34,7 @@ export function createCameraDriver(listener: SampleListener): CameraDriver {
     abilities: null,
   }));
   const watchdog = createWatchdog(() => events.onStopped('noPicture'));
-  let settings = AUTOMATIC;
+  let settings = DEFAULT_CAMERA;
   let run: CameraRun | null = null;
 
   function endRun() {

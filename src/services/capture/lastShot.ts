@@ -1,11 +1,10 @@
 import {measureImage, readGrey} from '../../imaging/images';
+import {sampleSize} from '../../native/camera/toSample';
 import {WHOLE_FRAME} from '../../rules/crops';
 import {newestCapture} from '../../rules/places';
 import type {GreyImage} from '../../types/geometry';
 import type {Session} from '../../types/records';
 import {withSmallCopy} from '../images/drawings';
-
-const SAMPLE_LONG_SIDE = 128;
 
 /** The session's last photo as the trigger would have seen it. */
 export async function sampleLastShot(
@@ -17,14 +16,11 @@ export async function sampleLastShot(
   }
   return withSmallCopy(
     {sessionId: session.id, captureId: last.id},
-    async small => {
-      const {width, height} = await measureImage(small);
-      const scale = SAMPLE_LONG_SIDE / Math.max(width, height);
-      return readGrey(
+    async small =>
+      readGrey(
         small,
         {crop: WHOLE_FRAME},
-        {width: Math.round(width * scale), height: Math.round(height * scale)},
-      );
-    },
+        sampleSize(await measureImage(small)),
+      ),
   );
 }

@@ -100,8 +100,12 @@ export function createShooter(target: ShotTarget): Shooter {
       let hasMoved = false;
       await camera.takePhoto(path, {
         lockAt: seesCard ? cardCentre(getSession(sessionId)) : undefined,
-        onExposing: () => trigger.shutterOpened(),
-        onExposed: () => (hasMoved = trigger.movedSinceShutter()),
+        onExposing() {
+          // The card may have left while the camera was locking on it.
+          hasMoved = trigger.movedSinceShutter();
+          trigger.shutterOpened();
+        },
+        onExposed: () => (hasMoved ||= trigger.movedSinceShutter()),
       });
       // A finger on the shutter shakes the phone, and the seller is watching.
       if (hasMoved && cause === 'auto') {

@@ -1,3 +1,4 @@
+import {sum} from 'es-toolkit/math';
 import {archive} from '../../native/archive';
 import {files} from '../../native/files';
 import {sharing} from '../../native/sharing';
@@ -34,7 +35,7 @@ export async function planZipParts(
 
 /** Another app may still be reading an earlier ZIP, so they go only if they must. */
 async function makeRoomFor(paths: string[]): Promise<void> {
-  const needed = (await sizesOf(paths)).reduce((sum, size) => sum + size, 0);
+  const needed = sum(await sizesOf(paths));
   const fits = async () => needed <= (await files.freeBytes()) * USABLE_SHARE;
   if (!(await fits())) {
     await discard('exports');

@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {round} from 'es-toolkit/math';
 import {edgeDetector} from '../../imaging/edgeDetector';
 import {measureImage} from '../../imaging/images';
 import {findCapture} from '../../rules/places';
@@ -14,8 +15,7 @@ const comparing = new Mutex();
 
 /** Finer than a pixel, and a quarter of the digits to store. */
 function rounded(outline: Quad): Quad {
-  const round = (share: number) => Math.round(share * 1e4) / 1e4;
-  return outline.map(({x, y}) => ({x: round(x), y: round(y)})) as Quad;
+  return outline.map(({x, y}) => ({x: round(x, 4), y: round(y, 4)})) as Quad;
 }
 
 export function awaitsInspection(capture: Capture | null): boolean {

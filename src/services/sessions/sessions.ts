@@ -84,8 +84,6 @@ export function finishCapture(sessionId: string): Promise<void> {
 export async function deleteSession(sessionId: string): Promise<void> {
   await cancelProcessing(sessionId);
   await exclusively(async () => {
-    // On a full disk, the save needs the room of what can be drawn again.
-    await discard(sessionFolder('small', sessionId));
     await commit(records => {
       const session = sessionIn(records, sessionId);
       return session

@@ -91,6 +91,7 @@ function withRecovered(records: Records, found: PhotoIds, mode: Mode): Records {
       mode,
     };
     const status = existing?.status === 'capturing' ? 'capturing' : 'ready';
+    // They go at the end, so that pairs shot since keep their places.
     sessions = [
       ...sessions.filter(other => other !== existing),
       {...session, status, slots: [...session.slots, ...added]},

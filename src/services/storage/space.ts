@@ -42,9 +42,6 @@ export async function measureStorage(): Promise<StorageUse> {
 
 export function clearProcessedFiles(): Promise<void> {
   return exclusively(async () => {
-    // No record points to these, and on a full disk the save needs their room.
-    await files.remove('exports');
-    await files.remove('finals');
     await commit(records => ({
       ...records,
       sessions: records.sessions.map(session => ({
@@ -53,7 +50,9 @@ export function clearProcessedFiles(): Promise<void> {
         status: session.status === 'processed' ? 'ready' : session.status,
       })),
     }));
-    await files.remove('outputs');
+    for (const folder of PROCESSED) {
+      await files.remove(folder);
+    }
   });
 }
 

@@ -1,6 +1,6 @@
+import {clamp} from 'es-toolkit/math';
 import type {CameraControls} from '../../../types/camera';
 import type {Point} from '../../../types/geometry';
-import {clamp} from '../clamp';
 
 // The Image Capture additions to a track, which the DOM's types leave out.
 type ModeName = 'focusMode' | 'exposureMode' | 'whiteBalanceMode';
