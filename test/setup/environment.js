@@ -7,6 +7,8 @@ const ReactNativeEnvironment = require(preset.testEnvironment);
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // A killed app never stops its timers, which would keep Jest from ending.
+    this.global.setInterval = (...args) => setInterval(...args).unref();
     this.global.CanvasKit = await loadCanvasKit();
   }
 };

@@ -2,7 +2,6 @@
 
 import {render} from '@testing-library/react-native';
 import fs from 'node:fs';
-import {setTimeout as sleep} from 'node:timers/promises';
 import sharp from 'sharp';
 import {CameraView} from '../../../src/native/camera/CameraView';
 import {createCameraDriver} from '../../../src/services/camera/cameraDriver';
@@ -10,6 +9,9 @@ import type {CameraPhase} from '../../../src/types/camera';
 import type {GreyImage} from '../../../src/types/geometry';
 import type {CameraSettings} from '../../../src/types/records';
 import {phone} from '../../doubles/phone';
+import {until} from '../../support/until';
+
+export {until};
 
 export const isIos = phone.platform === 'ios';
 export const ON_CARD = {x: 0.25, y: 0.375};
@@ -47,16 +49,6 @@ export async function readPhoto(path: string): Promise<GreyImage> {
     .raw()
     .toBuffer({resolveWithObject: true});
   return {width: info.width, height: info.height, grey: data};
-}
-
-/** Keeps to real time while a test fakes the app's timers. */
-export async function until(isMet: () => unknown): Promise<void> {
-  for (let tries = 0; !isMet(); tries++) {
-    if (tries > 2000) {
-      throw new Error(`Never met: ${isMet}`);
-    }
-    await sleep(10);
-  }
 }
 
 export function mountCamera(settings?: CameraSettings) {
