@@ -14,12 +14,12 @@ import {TILE_COLUMNS, TILE_ROWS, measureTiles} from './tiles';
 
 /** How far a picture is looked for, in cells: about 9 mm on a card. */
 const REACH = 4;
-const MAX_REFINEMENTS = 8;
+const MAX_REFINEMENTS = 6;
 const SETTLED_PIXELS = 0.1;
 /** In grey levels. It keeps the noise on a plain tile from steering. */
 const CONTRAST_FLOOR = 4;
 
-/** The whole-cell shift that correlates best, judged on every fifth cell. */
+/** Of every other whole-cell shift, the one that correlates best on every fifth cell. */
 function roughlyAlign(wanted: Patch, image: GreyImage, box: Box): Box {
   const wide = readPatch(image, box, REACH);
   const wideColumns = COLUMNS + 2 * REACH;
@@ -34,7 +34,7 @@ function roughlyAlign(wanted: Patch, image: GreyImage, box: Box): Box {
   const count = greys.length;
   let best = {score: 0, across: REACH, down: REACH};
   for (let down = 0; down <= 2 * REACH; down++) {
-    for (let across = 0; across <= 2 * REACH; across++) {
+    for (let across = down % 2; across <= 2 * REACH; across += 2) {
       const offset = down * wideColumns + across;
       let sum = 0;
       let squares = 0;

@@ -13,8 +13,8 @@ export interface Booth {
   area: Box;
   /** Where cards lie: the crop, or the place of the last card. */
   usualPlace(): Box;
-  findCard(frame: GreyImage): Box | null;
-  hasHand(frame: GreyImage, card: Box | null): boolean;
+  findCard(frame: GreyImage): Candidate | null;
+  hasHand(frame: GreyImage, card: Candidate | null): boolean;
   /** Whether the mat all around a place is in plain sight. */
   isUnobstructed(frame: GreyImage, place: Box): boolean;
   /** A quick look that says yes only if the place is surely empty. */
@@ -27,6 +27,8 @@ export interface Booth {
 
 const FIRST_GUESS_SCALE = 0.6;
 const BUSIER_THAN_MAT = 2;
+/** A finger hides more of a card's side than this leaves. */
+const UNBROKEN = 0.8;
 
 function differIn(box: Box, a: GreyImage, b: GreyImage): boolean {
   return motionBetween(readPatch(a, box), readPatch(b, box)) > CLEAR_MOTION;
@@ -41,13 +43,11 @@ export function createBooth(crop: Rect | null, first: GreyImage): Booth {
 
   const usualPlace = () => (crop ? area : lastCard);
 
-  function isCard(
-    frame: GreyImage,
-    {box, detail, outlined}: Candidate,
-  ): boolean {
+  function isCard(frame: GreyImage, box: Candidate): boolean {
     return (
-      outlined ||
-      (detail > PRINT_DETAIL / 2 + BUSIER_THAN_MAT * detailAround(frame, box) &&
+      box.outlined ||
+      (box.detail >
+        PRINT_DETAIL / 2 + BUSIER_THAN_MAT * detailAround(frame, box) &&
         !(lastEmpty && matchPicture(pictureOf(lastEmpty, box), frame).same))
     );
   }
@@ -65,13 +65,14 @@ export function createBooth(crop: Rect | null, first: GreyImage): Booth {
     );
   }
 
-  function hasHand(frame: GreyImage, card: Box | null): boolean {
+  function hasHand(frame: GreyImage, card: Candidate | null): boolean {
     // Fingers can hide half an outline, so the usual place is watched too.
     const usual = usualPlace();
     const elsewhere = card && !crop && !onSameSpot(card, usual);
     const watched = elsewhere ? card : boxAround(card ?? usual, usual, frame);
+    const outline = card && card.traced > UNBROKEN ? card : undefined;
     const reachesIn = (view: GreyImage, earlier: GreyImage) =>
-      surroundOf(view, earlier, watched) === 'hand';
+      surroundOf(view, earlier, watched, outline) === 'hand';
     return (
       reachesIn(frame, lastRest) &&
       // What was there while the booth stood empty belongs to the table.
@@ -92,17 +93,17 @@ export function createBooth(crop: Rect | null, first: GreyImage): Booth {
     findCard(frame) {
       const candidates = findCandidates(frame, area, usualPlace());
       const likeliest = candidates.find(candidate => isCard(frame, candidate));
-      if (!likeliest || differIn(likeliest.box, frame, lastRest)) {
-        return likeliest?.box ?? null;
+      if (!likeliest || differIn(likeliest, frame, lastRest)) {
+        return likeliest ?? null;
       }
       // Of several things in view, the card is the one that has just come.
       const newcomer = candidates.find(
-        ({box, outlined}) =>
-          outlined &&
-          !onSameSpot(box, likeliest.box) &&
+        box =>
+          box.outlined &&
+          !onSameSpot(box, likeliest) &&
           differIn(box, frame, lastRest),
       );
-      return (newcomer ?? likeliest).box;
+      return newcomer ?? likeliest;
     },
     isUnobstructed,
     isBare: (frame, place) =>

@@ -1,4 +1,4 @@
-import type {Rect, Size} from '../../types/geometry';
+import type {Point, Rect, Size} from '../../types/geometry';
 import type {Box} from '../likeness/patch';
 
 /** The first and last pixel each way. */
@@ -26,6 +26,17 @@ export function onSameSpot(a: Box, b: Box): boolean {
   return (
     Math.hypot(a.x - b.x, a.y - b.y) <
     0.6 * Math.max(shortSide(a), shortSide(b))
+  );
+}
+
+/** Whether a pixel is in a box, or within `margin` pixels of it. */
+export function isNear(box: Box, {x, y}: Point, margin: number): boolean {
+  const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
+  const across = (x - box.x) * cos + (y - box.y) * sin;
+  const down = (y - box.y) * cos - (x - box.x) * sin;
+  return (
+    Math.abs(across) < box.width / 2 + margin &&
+    Math.abs(down) < box.height / 2 + margin
   );
 }
 

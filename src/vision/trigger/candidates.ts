@@ -6,8 +6,7 @@ import {PRINT_DETAIL, detailIn} from './detail';
 import {findOutlines, type Outline} from './outlines';
 
 /** A place that has print on it. */
-export interface Candidate {
-  box: Box;
+export interface Candidate extends Outline {
   detail: number;
   outlined: boolean;
 }
@@ -26,9 +25,10 @@ const prominence = ({width, height, traced}: Outline) =>
 /** A border and the frames inside it give many outlines that are nearly the same. */
 function distinct(outlines: Outline[]): Outline[] {
   const kept: Outline[] = [];
-  for (const outline of outlines.sort(
-    (a, b) => prominence(b) - prominence(a),
-  )) {
+  const ranked = outlines
+    .map(outline => ({outline, rank: prominence(outline)}))
+    .sort((a, b) => b.rank - a.rank);
+  for (const {outline} of ranked) {
     const twin = kept.find(
       other => travel(other, outline) < 0.15 * shortSide(other),
     );
@@ -52,13 +52,11 @@ export function findCandidates(
   const minSide = Math.max(MIN_SIDE_PIXELS, MIN_SIDE_SHARE * shortSide(area));
   const outlines = findOutlines(frame, scaleBox(area, SEARCH_SCALE), minSide);
   return [...distinct(outlines), {...usual, traced: 0.8 * CLEARLY_TRACED}]
-    .map(box => ({
-      box,
-      detail: detailIn(frame, box),
-      outlined: box.traced > CLEARLY_TRACED,
+    .map(outline => ({
+      ...outline,
+      detail: detailIn(frame, outline),
+      outlined: outline.traced > CLEARLY_TRACED,
     }))
     .filter(({detail}) => detail > PRINT_DETAIL)
-    .sort(
-      (a, b) => prominence(b.box) * b.detail - prominence(a.box) * a.detail,
-    );
+    .sort((a, b) => prominence(b) * b.detail - prominence(a) * a.detail);
 }

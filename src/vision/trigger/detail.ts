@@ -21,7 +21,7 @@ function measure(
   box: Box,
   reach: number,
   hole: Bounds,
-): number {
+): number | null {
   const {grey, width} = frame;
   const {left, top, right, bottom} = boundsOf(box, frame, reach);
   const stride = Math.ceil(
@@ -51,16 +51,18 @@ function measure(
       }
     }
   }
-  return light > 0 ? Math.min(across, down) / light : 0;
+  return light > 0 ? Math.min(across, down) / light : null;
 }
 
 /** How busy a card's face is, relative to its brightness. */
 export function detailIn(frame: GreyImage, card: Box): number {
-  return measure(frame, scaleBox(card, 0.7), reachFor(card), NOTHING);
+  return measure(frame, scaleBox(card, 0.7), reachFor(card), NOTHING) ?? 0;
 }
 
-/** The same for the mat around the card; 0 if none shows. */
+/** The same for the mat around the card. If none shows, it is taken to be grainy. */
 export function detailAround(frame: GreyImage, card: Box): number {
   const hole = boundsOf(scaleBox(card, 1.05), frame);
-  return measure(frame, scaleBox(card, 2), reachFor(card), hole);
+  return (
+    measure(frame, scaleBox(card, 2), reachFor(card), hole) ?? PRINT_DETAIL
+  );
 }

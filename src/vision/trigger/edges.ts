@@ -3,6 +3,7 @@ import type {Box} from '../likeness/patch';
 import {boundsOf} from './boxes';
 
 export interface Edge {
+  /** In pixels from the middle of the frame. */
   x: number;
   y: number;
   /** The way in which the picture gets brighter, in radians. */
@@ -19,7 +20,7 @@ const BINS_A_QUARTER = 30;
 
 /** The pixels of an upright area at which the brightness changes fastest. */
 export function findEdges(frame: GreyImage, area: Box): Edge[] {
-  const {grey, width} = frame;
+  const {grey, width, height} = frame;
   const {left, top, right, bottom} = boundsOf(area, frame, 2);
   const edges: Edge[] = [];
 
@@ -41,8 +42,8 @@ export function findEdges(frame: GreyImage, area: Box): Edge[] {
       const least = MIN_STEP + MIN_SHARE * here;
       if (squared > least * least && 2 * squared > sideStep * sideStep) {
         edges.push({
-          x: (at % width) + 0.5,
-          y: ((at / width) | 0) + 0.5,
+          x: (at % width) + 0.5 - width / 2,
+          y: ((at / width) | 0) + 0.5 - height / 2,
           direction:
             forward === 1
               ? Math.atan2(sideStep, step)

@@ -3,6 +3,7 @@ import type {Box} from '../likeness/patch';
 import {matchPicture, pictureOf, type Picture} from '../likeness/picture';
 import type {Booth} from './booth';
 import {onSameSpot} from './boxes';
+import type {Candidate} from './candidates';
 
 export type Verdict = 'newCard' | 'sameCard' | 'noCard';
 
@@ -11,7 +12,7 @@ export interface Judge {
   /** Takes every sample from the start of a motion to the verdict on it. */
   follow(frame: GreyImage, stillSamples: number): void;
   /** The card of the present rest. */
-  cardIn(frame: GreyImage): Box | null;
+  cardIn(frame: GreyImage): Candidate | null;
   verdictOn(frame: GreyImage): Verdict;
   /** `obscured` if fingers or blur may hide part of the card. */
   markShot(frame: GreyImage, card: Box | null, obscured?: boolean): void;
@@ -26,9 +27,9 @@ const SURVEY_SAMPLE = 2;
 export function createJudge(booth: Booth): Judge {
   // Forgotten once its card is seen to leave, so that a copy of it is shot.
   let shot: {card: Box; picture: Picture; obscured: boolean} | null = null;
-  let survey: {frame: GreyImage; card: Box | null} | null = null;
+  let survey: {frame: GreyImage; card: Candidate | null} | null = null;
 
-  function cardIn(frame: GreyImage): Box | null {
+  function cardIn(frame: GreyImage): Candidate | null {
     // A card that was missed gets another look, as focus may have settled since.
     if (!survey || (!survey.card && survey.frame !== frame)) {
       survey = {frame, card: booth.findCard(frame)};

@@ -3,6 +3,8 @@ import {motionBetween} from './motion';
 
 /** A creep too slow to show between samples is motion once it adds up to this many thresholds. */
 const CREEP = 2;
+/** Anything slower is drifting daylight. */
+const CREEP_SAMPLES = 16;
 
 export interface Stillness {
   moving: boolean;
@@ -15,7 +17,7 @@ export type StillnessClock = (view: Patch, timeMs: number) => Stillness;
 /** Times stillness from the last sample that differed from the one before it. */
 export function createStillnessClock(threshold: number): StillnessClock {
   let rest: {
-    first: Patch;
+    anchor: Patch;
     latest: Patch;
     sinceMs: number;
     samples: number;
@@ -25,11 +27,14 @@ export function createStillnessClock(threshold: number): StillnessClock {
     const moving =
       rest !== null &&
       (motionBetween(view, rest.latest) > threshold ||
-        motionBetween(view, rest.first) > CREEP * threshold);
-    rest =
-      moving || !rest || timeMs < rest.sinceMs
-        ? {first: view, latest: view, sinceMs: timeMs, samples: 0}
-        : {...rest, latest: view, samples: rest.samples + 1};
+        motionBetween(view, rest.anchor) > CREEP * threshold);
+    if (moving || !rest || timeMs < rest.sinceMs) {
+      rest = {anchor: view, latest: view, sinceMs: timeMs, samples: 0};
+    } else {
+      rest.samples++;
+      rest.latest = view;
+      rest.anchor = rest.samples % CREEP_SAMPLES === 0 ? view : rest.anchor;
+    }
     return {moving, stillMs: timeMs - rest.sinceMs, stillSamples: rest.samples};
   };
 }

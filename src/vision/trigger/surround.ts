@@ -1,104 +1,21 @@
-import type {GreyImage, Point} from '../../types/geometry';
+import type {GreyImage} from '../../types/geometry';
 import type {Box} from '../likeness/patch';
 import {quantile} from '../likeness/tiles';
-import {shortSide} from './boxes';
+import {RING_GAPS, STRETCH_PIXELS, findArm} from './arm';
+import {isNear} from './boxes';
 import {NO_SHIFT, findBump, type Shift} from './bump';
-import {readRing, ringAround, stepsAlong, type Ring} from './rings';
+import {readRing, ringAround} from './rings';
 
 /** What lies around a card, next to an earlier view with no hand in it. */
 export type Surround = 'clear' | 'hand' | 'otherBackdrop';
 
-/** A short part of a ring, with the sums of its squared steps. */
-interface Stretch extends Point {
-  now: number;
-  before: number;
-  change: number;
-}
-
-/** How far outside the card each ring runs, as a share of its shorter side. */
-const RING_GAPS = [0.31, 0.17, 0.03];
-const STRETCH_PIXELS = 8;
-/** The least step, as a share of the brightness, that the side of a finger leaves. */
-const MIN_STEP = 0.02;
-const TIMES_NOISE = 4;
-/** A pattern that is only blurred or shifted a little changes by less than this share. */
-const MIN_UNLIKENESS = 0.4;
 /** Light changes more evenly than this. */
 const MAX_UNEVENNESS = 0.15;
 const SAME_BRIGHTNESS = 0.2;
-
-function stretchesOf(
-  ring: Ring,
-  frame: GreyImage,
-  earlier: GreyImage,
-  bump: Shift,
-): Stretch[] {
-  const stepsNow = stepsAlong(readRing(frame, ring, NO_SHIFT));
-  const stepsBefore = stepsAlong(readRing(earlier, ring, bump));
-  const stretches: Stretch[] = [];
-  for (let end = STRETCH_PIXELS; end <= ring.length; end += STRETCH_PIXELS) {
-    let now = 0;
-    let before = 0;
-    let change = 0;
-    for (let i = end - STRETCH_PIXELS; i < end; i++) {
-      const difference = stepsNow[i] - stepsBefore[i];
-      now += stepsNow[i] * stepsNow[i];
-      before += stepsBefore[i] * stepsBefore[i];
-      change += difference * difference;
-    }
-    if (!Number.isNaN(change)) {
-      const at = ring[end - STRETCH_PIXELS / 2];
-      stretches.push({
-        x: at % frame.width,
-        y: Math.floor(at / frame.width),
-        now,
-        before,
-        change,
-      });
-    }
-  }
-  return stretches;
-}
-
-/**
- * An arm leaves a trail of new edges through every ring, whereas a card that pokes
- * over the crop touches only the inner ones. On a plain mat, edges that have gone
- * don't count, so a hand in the earlier view does no harm.
- */
-function isCrossed(
-  frame: GreyImage,
-  earlier: GreyImage,
-  card: Box,
-  bump: Shift,
-): boolean {
-  const link = shortSide(card) / 4 + STRETCH_PIXELS;
-  const read = (gap: number) =>
-    stretchesOf(ringAround(card, gap, frame), frame, earlier, bump);
-  const outermost = read(RING_GAPS[0]);
-  const noise = quantile(
-    outermost.map(({change}) => change),
-    0.5,
-  );
-  const pattern = quantile(
-    outermost.map(({before}) => before),
-    0.5,
-  );
-  const least = STRETCH_PIXELS * MIN_STEP ** 2 + TIMES_NOISE * noise;
-  const standsOut = ({now, before, change}: Stretch) =>
-    Math.min(change, now + 2 * pattern) > least &&
-    change > MIN_UNLIKENESS * (now + before);
-
-  let trail = outermost.filter(standsOut);
-  for (let ring = 1; ring < RING_GAPS.length && trail.length > 0; ring++) {
-    const outer = trail;
-    trail = read(RING_GAPS[ring])
-      .filter(standsOut)
-      .filter(({x, y}) =>
-        outer.some(from => Math.hypot(from.x - x, from.y - y) < link),
-      );
-  }
-  return trail.length > 0;
-}
+/** The outline that was found may be the frame inside the card's border. */
+const OUTLINE_PIXELS = 7;
+/** As a share of the outermost ring. */
+const WIDEST_ARM = 1 / 3;
 
 /** The log of how much brighter each pixel around a card has become. */
 function gainsAround(
@@ -113,10 +30,12 @@ function gainsAround(
   return readRing(frame, ring, NO_SHIFT).map((tone, i) => tone - before[i]);
 }
 
+/** Rings squeezed by the frame's edge can run over the card, so its `outline` is left out. */
 export function surroundOf(
   frame: GreyImage,
   earlier: GreyImage,
   card: Box,
+  outline?: Box,
 ): Surround {
   const gains = gainsAround(frame, earlier, card);
   const usualGain = quantile(gains, 0.5);
@@ -128,11 +47,23 @@ export function surroundOf(
   ) {
     return 'otherBackdrop';
   }
-  if (!isCrossed(frame, earlier, card, NO_SHIFT)) {
+  const armAfter = (bump: Shift) =>
+    findArm(frame, earlier, card, bump).filter(
+      at => !outline || !isNear(outline, at, OUTLINE_PIXELS),
+    );
+  const arm = armAfter(NO_SHIFT);
+  if (arm.length === 0) {
     return 'clear';
   }
+  const ring = ringAround(card, RING_GAPS[0], frame);
   const bump = findBump(frame, earlier, ringAround(card, RING_GAPS[1], frame));
-  return bump && !isCrossed(frame, earlier, card, bump) ? 'clear' : 'hand';
+  const {length} = bump ? armAfter(bump) : arm;
+  if (length === 0) {
+    return 'clear';
+  }
+  return length * STRETCH_PIXELS > WIDEST_ARM * ring.length
+    ? 'otherBackdrop'
+    : 'hand';
 }
 
 /** Stricter than 'clear': a palm that fills the frame is as plain as a mat, but seldom as bright. */
