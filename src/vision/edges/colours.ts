@@ -8,6 +8,9 @@ export const PIXELS_A_SAMPLE = 4;
 export const RED_AND_BLUE = 0xff00ff;
 export const GREEN = 0xff00;
 
+/** About the gap between two samples of one plain surface. */
+export const COLOUR_NOISE = 10;
+
 export interface Photo extends Size {
   /** One number a pixel, with red in the lowest byte. */
   pixels: Int32Array;
@@ -78,4 +81,30 @@ export function sampleGap(
 
 export function colourGap(a: Colour, b: Colour): number {
   return Math.abs(a[0] - b[0]) + Math.abs(a[1] - b[1]) + Math.abs(a[2] - b[2]);
+}
+
+/** What is left of the gap between two colours once the brighter is dimmed to match. */
+export function hueGap(a: Colour, b: Colour): number {
+  const gain = (a[0] + 50) / (b[0] + 50);
+  return (
+    (Math.abs(a[1] - b[1] * gain) + Math.abs(a[2] - b[2] * gain)) /
+    Math.max(1, gain)
+  );
+}
+
+export function colourAt(
+  {pixels, levels, width, height}: Photo,
+  x: number,
+  y: number,
+): Colour {
+  const row = Math.max(0, Math.min(height - 1, y | 0));
+  const pixel = pixels[row * width + Math.max(0, Math.min(width - 1, x | 0))];
+  const red = levels[(pixel & 255) * PIXELS_A_SAMPLE];
+  const green = levels[((pixel >> 8) & 255) * PIXELS_A_SAMPLE];
+  const blue = levels[((pixel >> 16) & 255) * PIXELS_A_SAMPLE];
+  return [
+    (red + green + green + blue) >> 2,
+    (red - green) >> 1,
+    (blue + blue - red - green) >> 2,
+  ];
 }

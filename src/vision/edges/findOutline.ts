@@ -1,17 +1,48 @@
 'worklet';
 
+import {SHAPE_RATIOS} from '../../rules/cardShapes';
 import type {ColorImage, Quad, Size} from '../../types/geometry';
-import {cardCandidates} from './card';
+import {cardCandidates} from './card/card';
+import {bestFirst} from './choice/candidates';
+import {verdictOn} from './choice/verdict';
+import type {Verdict} from './choice/verdict';
 import {openPhoto} from './colours';
-import {nearestCorner, startingAt} from './lines';
-import {degree} from './numbers';
-import {sketchOf} from './sketch';
-import {verdictOn} from './verdict';
+import type {Photo} from './colours';
+import {nearestCorner, startingAt} from './geometry/lines';
+import {degree} from './geometry/numbers';
+import {holderFor, SLAB} from './geometry/sizes';
+import type {Holder} from './geometry/sizes';
+import {holderCandidates} from './holder/holder';
+import {turnedToLabel} from './holder/label';
+import {sketchOf} from './sketch/sketch';
 
 /** The long side, in pixels, of the picture that the detector wants. A smaller one also works. */
 export const DETECTION_SIZE = 1024;
 
+/** Well over a half, because a wrong crop goes unnoticed while a fallback is flagged. */
 const LEAST_CONFIDENCE = 0.7;
+
+/** A graded card is sold by its label, so its slab is taken even where a bare card is expected. */
+function findCard(photo: Photo, ratio: number): Verdict | null {
+  const sketch = sketchOf(photo);
+  const card = verdictOn(cardCandidates(photo, sketch, ratio));
+  const graded = card && turnedToLabel(card.quad, sketch);
+  return graded ? verdictOn(holderCandidates(photo, graded, SLAB)) : card;
+}
+
+/** Clear plastic is faint and the card in it is bold, so the card says where to look. */
+function findHolder(photo: Photo, holder: Holder): Verdict | null {
+  const sketch = sketchOf(photo);
+  const card = verdictOn(cardCandidates(photo, sketch, SHAPE_RATIOS.standard));
+  if (!card) {
+    return null;
+  }
+  const waysUp =
+    holder.riseMm > 0 ? [card.quad, startingAt(card.quad, 2)] : [card.quad];
+  return verdictOn(
+    bestFirst(waysUp.flatMap(quad => holderCandidates(photo, quad, holder))),
+  );
+}
 
 function normalised(quad: Quad, {width, height}: Size): Quad {
   return startingAt(quad, nearestCorner(quad, {x: 0, y: 0})).map(({x, y}) => ({
@@ -22,11 +53,13 @@ function normalised(quad: Quad, {width, height}: Size): Quad {
 
 /**
  * The outer edge of the card in a picture, or null when there is none or it is in doubt.
- * `ratio` is the shape's width over its height; the card may lie either way.
+ * `ratio` is the shape's width over its height, and the card may lie either way.
+ * With a top-loader's or a slab's ratio, the outline is the holder's.
  */
 export function findOutline(image: ColorImage, ratio: number): Quad | null {
   const photo = openPhoto(image);
-  const verdict = verdictOn(cardCandidates(photo, sketchOf(photo), ratio));
+  const holder = holderFor(ratio);
+  const verdict = holder ? findHolder(photo, holder) : findCard(photo, ratio);
   return verdict && verdict.confidence >= LEAST_CONFIDENCE
     ? normalised(verdict.quad, image)
     : null;

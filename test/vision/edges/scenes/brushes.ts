@@ -1,3 +1,4 @@
+import type {Point, Quad} from '../../../../src/types/geometry';
 import {cloud, speckle} from './dice';
 import type {Dice} from './dice';
 
@@ -28,6 +29,18 @@ export function plate(
   y = 0,
 ): Plate {
   return {x, y, width, height, radius};
+}
+
+export function cornersOf(
+  {x, y, width, height}: Plate,
+  toPicture: (x: number, y: number) => Point,
+): Quad {
+  return [
+    toPicture(x - width / 2, y - height / 2),
+    toPicture(x + width / 2, y - height / 2),
+    toPicture(x + width / 2, y + height / 2),
+    toPicture(x - width / 2, y + height / 2),
+  ];
 }
 
 /** How far outside a plate a place is; negative inside. */

@@ -1,8 +1,8 @@
 import type {ColorImage, Quad} from '../../../../src/types/geometry';
-import {coat, outside, plate, stacked} from './brushes';
+import {coat, cornersOf, outside, plate, stacked} from './brushes';
 import type {Layer, Plate} from './brushes';
 import {aimAt, expose} from './camera';
-import type {Camera, Pose} from './camera';
+import type {Pose} from './camera';
 import {COVERS} from './covers';
 import {cloud, diceFrom} from './dice';
 import type {Dice} from './dice';
@@ -68,15 +68,6 @@ function cutOut(card: Plate, face: Layer, tornMm: number, dice: Dice): Layer {
   };
 }
 
-function cornersOf({x, y, width, height}: Plate, camera: Camera): Quad {
-  return [
-    camera.toPicture(x - width / 2, y - height / 2),
-    camera.toPicture(x + width / 2, y - height / 2),
-    camera.toPicture(x + width / 2, y + height / 2),
-    camera.toPicture(x - width / 2, y + height / 2),
-  ];
-}
-
 /** A photo of a card whose true outline is known. The same setup always gives the same pixels. */
 export function drawScene(changes: Partial<Setup> = {}): Scene {
   const setup = {...PLAIN_BOOTH, ...changes};
@@ -100,7 +91,7 @@ export function drawScene(changes: Partial<Setup> = {}): Scene {
   const camera = aimAt(cover.shape, setup);
   return {
     image: expose(camera, stacked(...layers), setup.noise),
-    card: cornersOf(card, camera),
-    cover: cornersOf(cover.shape, camera),
+    card: cornersOf(card, camera.toPicture),
+    cover: cornersOf(cover.shape, camera.toPicture),
   };
 }

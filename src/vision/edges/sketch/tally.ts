@@ -1,9 +1,9 @@
 'worklet';
 
-import type {Point} from '../../types/geometry';
+import type {Point} from '../../../types/geometry';
+import type {Line} from '../geometry/lines';
 import {HEADINGS_A_RADIAN} from './edgeMap';
 import type {EdgeMap} from './edgeMap';
-import type {Line} from './lines';
 
 /** The slope that counts half. Nothing counts more than 1, so length outweighs contrast. */
 const HALF_SLOPE = 45;
@@ -64,4 +64,13 @@ export function edgeBeyond({totals}: Tally, from: number, to: number): number {
   const before = totals[low] - totals[Math.max(0, low - span)];
   const after = totals[Math.min(totals.length - 1, high + span)] - totals[high];
   return (before + after) / (2 * span);
+}
+
+/** How much of a stretch of the line has edge under it, from 0 to 1. */
+export function edgeBetween(tally: Tally, from: Point, to: Point): number {
+  const start = placeOn(tally, from);
+  const end = placeOn(tally, to);
+  return start === end
+    ? 0
+    : (tally.totals[end] - tally.totals[start]) / (end - start);
 }

@@ -1,12 +1,12 @@
 'worklet';
 
+import {lineThrough} from '../geometry/lines';
+import type {Line} from '../geometry/lines';
+import {degree, middleOf} from '../geometry/numbers';
 import {ALL_SLICES, END_SLICES, SIDE_SLICES} from './band';
 import type {Band} from './band';
 import {findCourses, findJumps, rowAt} from './jumps';
 import type {Course, Jump} from './jumps';
-import {lineThrough} from './lines';
-import type {Line} from './lines';
-import {degree, middleOf} from './numbers';
 
 const MOST_TRACES = 10;
 const FEWEST_JUMPS = 8;
@@ -27,10 +27,10 @@ export interface Trace {
   strength: number;
   /** The share of the side along which it shows without a break. */
   unbroken: number;
-  /** How far its jumps stray from straight, in rows. */
-  wobble: number;
+
   /** How plainly it shows in each slice, past the ends too, from 0 to 1. */
   shows: number[];
+  sliceMm: number;
 }
 
 type Chain = (Jump | null)[];
@@ -103,13 +103,10 @@ function follow(guess: Course, jumps: Chain, band: Band): Trace | null {
   const course = refit(refit(guess, side), side);
   const startRow = rowAt(course, END_SLICES);
   let links = 0;
-  let strays = 0;
-  for (let slice = 0; slice < side.length; slice++) {
+
+  for (let slice = 1; slice < side.length; slice++) {
     const jump = side[slice];
-    const previous = slice > 0 ? side[slice - 1] : null;
-    if (jump) {
-      strays += Math.abs(jump.row - startRow - slice * course.rowsASlice);
-    }
+    const previous = side[slice - 1];
     if (jump && previous) {
       links +=
         likeness(jump, previous) *
@@ -134,7 +131,7 @@ function follow(guess: Course, jumps: Chain, band: Band): Trace | null {
     driftMm: course.rowsASlice * SIDE_SLICES * band.rowMm,
     strength: middleOf(new Int32Array(found.map(jump => jump.size))),
     unbroken,
-    wobble: strays / found.length,
+    sliceMm: band.sliceMm,
     shows: chain.map((jump, slice) => {
       const nearEnd = 2 * slice < chain.length ? 1 : found.length - 4;
       return jump

@@ -1,6 +1,6 @@
 'worklet';
 
-import type {Point, Quad, Size} from '../../types/geometry';
+import type {Point, Quad, Size} from '../../../types/geometry';
 import {triangleArea} from './lines';
 
 /** Focal lengths in picture lengths, from a phone's main lens to a zoomed one. */

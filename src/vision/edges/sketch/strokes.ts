@@ -1,9 +1,9 @@
 'worklet';
 
-import type {Point} from '../../types/geometry';
+import type {Point} from '../../../types/geometry';
+import {addMoments, gapToLine, mainAxis} from '../geometry/lines';
+import type {Line, Moments} from '../geometry/lines';
 import type {EdgeMap} from './edgeMap';
-import {addMoments, gapToLine, mainAxis} from './lines';
-import type {Line, Moments} from './lines';
 
 const FEWEST_STROKE_PIXELS = 5;
 const FEWEST_LINE_PIXELS = 14;

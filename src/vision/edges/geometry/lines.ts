@@ -1,6 +1,6 @@
 'worklet';
 
-import type {Point, Quad} from '../../types/geometry';
+import type {Point, Quad} from '../../../types/geometry';
 
 /** A point on the line and a unit step along it. */
 export interface Line extends Point {

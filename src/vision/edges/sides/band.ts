@@ -1,10 +1,10 @@
 'worklet';
 
-import type {Point, Quad, Size} from '../../types/geometry';
-import {GREEN, PIXELS_A_SAMPLE, RED_AND_BLUE, toChannels} from './colours';
-import type {Channels, Photo} from './colours';
-import {gap, startingAt} from './lines';
-import {planeOf} from './perspective';
+import type {Point, Quad, Size} from '../../../types/geometry';
+import {GREEN, PIXELS_A_SAMPLE, RED_AND_BLUE, toChannels} from '../colours';
+import type {Channels, Photo} from '../colours';
+import {gap, startingAt} from '../geometry/lines';
+import {planeOf} from '../geometry/perspective';
 
 /** A band is cut into slices across the side: these lie between its rounded corners... */
 export const SIDE_SLICES = 24;
@@ -13,6 +13,8 @@ export const END_SLICES = 6;
 export const ALL_SLICES = SIDE_SLICES + 2 * END_SLICES;
 /** One slice at each end covers the rounded corner. */
 const SLICES_CORNER_TO_CORNER = SIDE_SLICES + 2;
+/** Where the side's first corner lies. */
+export const CORNER_SLICE = END_SLICES - 1.5;
 const FINEST_ROW_MM = 0.25;
 const FINEST_ROW_PIXELS = 0.75;
 /** Where in its row each of a sample's pixels is read, which evens out the pixel grid. */
@@ -76,8 +78,7 @@ function sampleBand(
   return toChannels(photo, redAndBlue, green);
 }
 
-/** `sizeMm` is the size that the outline is taken to have, its first side being the width. */
-export function bandAlong(
+function bandAlong(
   photo: Photo,
   quad: Quad,
   sizeMm: Size,
@@ -106,4 +107,14 @@ export function bandAlong(
     sliceMm: lengthMm / SLICES_CORNER_TO_CORNER,
     pointAt,
   };
+}
+
+/** `sizeMm` is the size that the outline is taken to have, its first side being the width. */
+export function bandsAround(
+  photo: Photo,
+  quad: Quad,
+  sizeMm: Size,
+  span: Span,
+): Band[] {
+  return quad.map((_, side) => bandAlong(photo, quad, sizeMm, side, span));
 }

@@ -1,10 +1,10 @@
 'worklet';
 
-import type {Quad} from '../../types/geometry';
-import type {Photo} from './colours';
+import type {Quad} from '../../../types/geometry';
+import type {Photo} from '../colours';
+import type {Line} from '../geometry/lines';
 import {edgeMapOf} from './edgeMap';
 import type {EdgeMap} from './edgeMap';
-import type {Line} from './lines';
 import {miniatureOf} from './miniature';
 import {longLines} from './strokes';
 

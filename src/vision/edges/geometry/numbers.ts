@@ -10,3 +10,8 @@ export function degree(value: number, none: number, full: number): number {
 export function middleOf(values: Int32Array): number {
   return values.sort()[values.length >> 1];
 }
+
+/** How unlikely an error is, given the `usual` one. It grows slowly, so one odd measure cannot veto the rest. */
+export function surprise(error: number, usual: number): number {
+  return Math.log(1 + (error / usual) ** 2);
+}

@@ -1,11 +1,11 @@
 'worklet';
 
+import {COLOUR_NOISE, sampleGap} from '../colours';
+import type {Colour} from '../colours';
+import {middleOf} from '../geometry/numbers';
 import {END_SLICES, SIDE_SLICES} from './band';
 import type {Band} from './band';
-import {sampleGap} from './colours';
-import type {Colour} from './colours';
 import {rowAt} from './jumps';
-import {middleOf} from './numbers';
 import type {Trace} from './traces';
 
 /** The samples, in every other slice, that lie a set distance outside a trace. */
@@ -33,13 +33,13 @@ export function flankGap(
   );
 }
 
-/** How much a flank's colour changes along the side. */
+/** How much a flank's colour changes along the side. It is never under the noise, so it can divide. */
 export function patchiness({channels}: Band, samples: Int32Array): number {
   let total = 0;
   for (let index = 1; index < samples.length; index++) {
     total += sampleGap(channels, samples[index - 1], samples[index]);
   }
-  return total / (samples.length - 1);
+  return COLOUR_NOISE + total / (samples.length - 1);
 }
 
 export function flankColour({channels}: Band, samples: Int32Array): Colour {

@@ -1,8 +1,8 @@
 'worklet';
 
-import type {Size} from '../../types/geometry';
-import {GREEN, RED_AND_BLUE, toChannels} from './colours';
-import type {Channels, Photo} from './colours';
+import type {Size} from '../../../types/geometry';
+import {GREEN, RED_AND_BLUE, toChannels} from '../colours';
+import type {Channels, Photo} from '../colours';
 
 const MINIATURE_AREA = 56000;
 

@@ -1,6 +1,6 @@
 'worklet';
 
-import type {Size} from '../../types/geometry';
+import type {Size} from '../../../types/geometry';
 import type {Miniature} from './miniature';
 
 /** Slopes under this are sensor noise. */

@@ -1,11 +1,11 @@
 'worklet';
 
-import type {Point, Quad} from '../../types/geometry';
-import type {EdgeMap} from './edgeMap';
-import {crossing, quadArea} from './lines';
-import type {Line} from './lines';
-import {edgeBeyond, placeOn, tallyAlong} from './tally';
-import type {Tally} from './tally';
+import type {Point, Quad} from '../../../types/geometry';
+import {crossing, quadArea} from '../geometry/lines';
+import type {Line} from '../geometry/lines';
+import type {EdgeMap} from '../sketch/edgeMap';
+import {edgeBeyond, placeOn, tallyAlong} from '../sketch/tally';
+import type {Tally} from '../sketch/tally';
 
 /** A side's least length, over the picture's mean side. */
 const SHORTEST_SIDE = 0.1;
