@@ -1,6 +1,7 @@
 import hash from '@emotion/hash';
 import type {QuarterTurns, Recipe, Region, Style} from '../types/recipe';
 import type {Capture, EdgeStatus, Session} from '../types/records';
+import {SHAPE_RATIOS} from './cardShapes';
 import {cornersOf, cropFor, WHOLE_FRAME} from './crops';
 import {placeAt} from './places';
 
@@ -23,8 +24,11 @@ function chooseRegion(
   capture: Capture,
 ): {region: Region; edgeStatus: EdgeStatus} | null {
   const crop = cropFor(session.crops, capture.id) ?? WHOLE_FRAME;
+  const expectedRatio = SHAPE_RATIOS[session.shape];
   if (session.cropMethod === 'manual') {
-    const region = capture.corners ? {outline: capture.corners} : {crop};
+    const region = capture.corners
+      ? {outline: capture.corners, expectedRatio}
+      : {crop};
     return {region, edgeStatus: 'n/a'};
   }
   const outline = capture.corners ?? capture.findings?.outline;
@@ -32,7 +36,7 @@ function chooseRegion(
     return null;
   }
   if (outline) {
-    return {region: {outline}, edgeStatus: 'detected'};
+    return {region: {outline, expectedRatio}, edgeStatus: 'detected'};
   }
   // The booth's crop says nothing about a picture that was taken elsewhere.
   const fallback = capture.trigger === 'import' ? WHOLE_FRAME : crop;

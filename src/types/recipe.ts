@@ -26,8 +26,14 @@ export interface Style {
   watermarkSizePct: number;
 }
 
+export interface CardRegion {
+  outline: Quad;
+  /** Short side over long. It settles only what a steep view leaves open. */
+  expectedRatio?: number;
+}
+
 /** The part of a photo to keep: a crop as it is, or a card to straighten. */
-export type Region = {crop: Rect} | {outline: Quad};
+export type Region = {crop: Rect} | CardRegion;
 
 /** With the photo, all that an image depends on. */
 export interface Recipe {

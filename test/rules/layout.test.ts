@@ -60,6 +60,20 @@ describe('an outline', () => {
     expect(Math.abs(ratio / (63 / 88) - 1)).toBeLessThan(0.01);
   });
 
+  test.each([
+    ['settles a steep view through a zoom', CARD, {forward: 35, lens: 1.2}],
+    ['stretches no slab seen from above', {width: 83, height: 133}, {turn: 4}],
+    [
+      'stretches no slab at a slight slant',
+      {width: 83, height: 133},
+      {side: 8},
+    ],
+  ])('expecting 63:88 %s', (_, size, view) => {
+    const region = {outline: outlineOf(size, view), expectedRatio: 63 / 88};
+    const error = faceCutout(region, PHOTO).ratio / (size.width / size.height);
+    expect(Math.abs(error - 1)).toBeLessThan(0.03);
+  });
+
   test.each([CARD, {width: 88, height: 63}])(
     'of %j gets 3% of its short side all round',
     ({width, height}) => {

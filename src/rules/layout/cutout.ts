@@ -1,6 +1,11 @@
 'worklet';
 import type {Quad, Rect, Size} from '../../types/geometry';
-import type {QuarterTurns, Recipe, Region} from '../../types/recipe';
+import type {
+  CardRegion,
+  QuarterTurns,
+  Recipe,
+  Region,
+} from '../../types/recipe';
 import {fromUnitSquare, project} from './projection';
 import {
   cornersOf,
@@ -31,13 +36,16 @@ function fromCrop({x, y, w, h}: Rect, photo: Size): Cutout {
 }
 
 /** Straightens by the smallest turn, so the card stays the way it lay. */
-function fromOutline(outline: Quad, photo: Size): Cutout {
+function fromOutline(
+  {outline, expectedRatio}: CardRegion,
+  photo: Size,
+): Cutout {
   const inPixels = scaleQuad(outline, photo.width, photo.height);
   const tilts = sidesOf(inPixels).map(({x, y}) => Math.abs(Math.atan2(y, x)));
   const topLeft = tilts.indexOf(Math.min(...tilts));
   return {
     corners: startAt(outline, topLeft),
-    ratio: trueRatio(startAt(inPixels, topLeft), photo),
+    ratio: trueRatio(startAt(inPixels, topLeft), photo, expectedRatio),
   };
 }
 
@@ -45,7 +53,7 @@ function fromRegion(region: Region, photo: Size): Cutout {
   const cutout =
     'crop' in region
       ? fromCrop(region.crop, photo)
-      : fromOutline(region.outline, photo);
+      : fromOutline(region, photo);
   if (!isConvex(cutout.corners)) {
     throw new RangeError('These corners do not enclose a card.');
   }
