@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import fs from 'node:fs';
+import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
 import {phone} from '../doubles/phone';
 import {launch, pickSwatches, UNWATCHED} from '../support/app';
@@ -31,6 +32,20 @@ test('deleting either side offers the whole pair, and Undo brings it back', asyn
   await tap('Back');
   await tap('Undo');
   expect(await sharedNumbers()).toEqual(upTo(4));
+});
+
+test('a thumbnail follows its slot through a repair', async () => {
+  const firstThumbnail = () => {
+    const {source} = within(
+      seller.control('Card 1, front'),
+    ).UNSAFE_getAllByProps({resizeMode: 'contain'})[0].props;
+    return numberOf(fs.readFileSync(fileURLToPath(source.uri)));
+  };
+  await openPreviewOf([1, 2]);
+  await eventually(async () => expect(await firstThumbnail()).toBe(1));
+  await tap('More options');
+  await tap('Swap All Sides');
+  await eventually(async () => expect(await firstThumbnail()).toBe(2));
 });
 
 test('an edit that renumbers exported files says so first', async () => {

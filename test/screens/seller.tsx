@@ -6,7 +6,6 @@ import {
   render,
   screen,
   waitFor,
-  within,
 } from '@testing-library/react-native';
 import fs from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -34,19 +33,12 @@ export function openApp() {
   isOpen = true;
 }
 
-const inFront = () => {
-  const dialog = screen.UNSAFE_queryAllByProps({role: 'dialog'}).at(-1);
-  return dialog ? within(dialog) : screen;
-};
-
 export const eventually = check => waitFor(check, PATIENTLY);
-export const sees = text => eventually(() => inFront().getByText(text));
+export const sees = text => eventually(() => screen.getByText(text));
 export const control = (name, role = 'button') =>
   // The query matches text inside a control too, so a label goes first.
-  inFront()
-    .queryAllByLabelText(name)
-    .find(({props}) => props.role === role) ??
-  inFront().getByRole(role, {name});
+  screen.queryAllByLabelText(name).find(({props}) => props.role === role) ??
+  screen.getByRole(role, {name});
 export const stored = () =>
   JSON.parse(fs.readFileSync(phone.path('records.json'), 'utf8'));
 
@@ -63,7 +55,7 @@ export async function tap(name, role = 'button') {
 export const choose = name => tap(name, 'radio');
 
 export async function type(label, text) {
-  const field = await eventually(() => inFront().getByLabelText(label));
+  const field = await eventually(() => screen.getByLabelText(label));
   await act(async () => fireEvent.changeText(field, text));
 }
 

@@ -36,5 +36,5 @@ export function NudgeButtons({step, onNudge, children}: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: {justifyContent: 'space-evenly', gap: 0},
+  row: {justifyContent: 'space-evenly', columnGap: 0, rowGap: 0},
 });

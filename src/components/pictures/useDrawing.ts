@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 interface Drawn {
   path?: string;
@@ -11,7 +11,9 @@ export function useDrawing(
   draw: (signal: AbortSignal) => Promise<string | undefined>,
 ): Drawn {
   const [drawn, setDrawn] = useState<Drawn & {key?: string}>({});
-  const start = useEffectEvent(draw);
+  // Inside a memo component, `useEffectEvent` keeps its first callback.
+  const latestDraw = useRef(draw);
+  latestDraw.current = draw;
 
   useEffect(() => {
     const stopper = new AbortController();
@@ -20,7 +22,7 @@ export function useDrawing(
         setDrawn({key, ...result});
       }
     };
-    start(stopper.signal).then(
+    latestDraw.current(stopper.signal).then(
       path => show({path}),
       () => show({hasFailed: true}),
     );
