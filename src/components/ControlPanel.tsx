@@ -15,6 +15,6 @@ export function ControlPanel({children}: {children: ReactNode}) {
 }
 
 const styles = StyleSheet.create({
-  panel: {flexGrow: 0, maxHeight: '48%'},
+  panel: {flexGrow: 0, maxHeight: '45%'},
   content: {gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s},
 });

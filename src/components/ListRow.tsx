@@ -36,12 +36,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable
-      aria-label={title}
-      accessibilityHint={subtitle}
-      style={style}
-      onPress={onPress}
-      {...rest}>
+    <Touchable style={style} onPress={onPress} {...rest}>
       {content}
     </Touchable>
   ) : (
@@ -55,7 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.l,
     minHeight: 56,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.s,
   },
   inset: {paddingHorizontal: SPACE.l, paddingVertical: SPACE.m},
   text: {flex: 1, gap: 2},

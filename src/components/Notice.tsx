@@ -4,6 +4,7 @@ import {RADIUS, SPACE} from '../theme/metrics';
 import {useColors} from '../theme/useColors';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {IconButton} from './IconButton';
 import {Row} from './Row';
 
 const KINDS = {
@@ -17,11 +18,18 @@ interface Props {
   kind?: keyof typeof KINDS;
   title?: string;
   message?: string;
+  onDismiss?(): unknown;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function Notice({kind = 'warning', title, message, children}: Props) {
+export function Notice({
+  kind = 'warning',
+  title,
+  message,
+  onDismiss,
+  children,
+}: Props) {
   const {icon, color} = KINDS[kind];
   const backgroundColor = useColors()[`${color}Tint`];
   return (
@@ -40,6 +48,11 @@ export function Notice({kind = 'warning', title, message, children}: Props) {
             </AppText>
           ) : null}
         </View>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
+          </View>
+        )}
       </View>
       {children ? <Row style={styles.actions}>{children}</Row> : null}
     </View>
@@ -50,5 +63,6 @@ const styles = StyleSheet.create({
   notice: {gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS.card},
   body: {flexDirection: 'row', gap: SPACE.s},
   text: {flex: 1, gap: 2},
+  dismiss: {marginTop: -SPACE.m, marginHorizontal: -SPACE.m},
   actions: {justifyContent: 'flex-end'},
 });

@@ -11,6 +11,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.s,
+    columnGap: SPACE.s,
+    rowGap: SPACE.s,
   },
 });

@@ -6,6 +6,7 @@ import {CAMERA, LIGHT} from '../theme/colors';
 import {SPACE} from '../theme/metrics';
 import {themed, useColors} from '../theme/useColors';
 import {AppText} from './AppText';
+import {useOpenDialogCount} from './dialogs/Dialog';
 import {IconButton} from './IconButton';
 
 interface Props {
@@ -25,9 +26,14 @@ export function Screen({title, subtitle, actions, footer, children}: Props) {
   const navigation = useNavigation();
   const isHome = useRoute().name === 'Home';
   const isFocused = useIsFocused();
+  // Screen readers and the Tab key stay inside an open dialog.
+  const covered = useOpenDialogCount() > 0 && {
+    'aria-hidden': true,
+    inert: true,
+  };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} {...covered}>
       {isFocused && (
         <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
       )}

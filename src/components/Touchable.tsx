@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {
   StyleSheet,
   type AccessibilityProps,
@@ -12,7 +12,7 @@ export interface Action {
   /** Further taps wait for a returned promise, and its failure is shown. */
   onPress(): unknown;
   disabled?: boolean;
-  /** For a quick action that must not run twice on a double tap. */
+  /** Ignores the second half of a double tap, even one begun on the screen before. */
   once?: boolean;
 }
 
@@ -33,30 +33,36 @@ export function Touchable({
   ...accessibility
 }: Props) {
   const isRunning = useRef(false);
-  const [isResting, setResting] = useState(false);
+  const [isBusy, setBusy] = useState(false);
+  const [isResting, setResting] = useState(!!once);
+  useEffect(() => {
+    if (isResting) {
+      const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isResting]);
 
   const handlePress = async () => {
     if (isRunning.current) {
       return;
     }
     isRunning.current = true;
+    setBusy(!!once);
     setResting(!!once);
-    const rest = once && new Promise(done => setTimeout(done, DOUBLE_TAP_MS));
     try {
       await onPress();
     } catch (error) {
       showFailure(error);
     }
-    await rest;
     isRunning.current = false;
-    setResting(false);
+    setBusy(false);
   };
 
   return (
     <TouchableRipple
       role="button"
       borderless
-      disabled={disabled || isResting}
+      disabled={disabled || isBusy || isResting}
       onPress={handlePress}
       style={[style, disabled && styles.disabled]}
       {...accessibility}>

@@ -52,7 +52,6 @@ export function importMenuItem(
   return {
     icon: 'image-plus-outline',
     title: 'Import Photos',
-    subtitle: 'Cards that are already shot or scanned',
     onPress: () => importAndShow(navigation, sessionId),
   };
 }

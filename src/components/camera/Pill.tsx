@@ -1,34 +1,34 @@
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {Chip} from 'react-native-paper';
 import {OVERLAY} from '../../theme/colors';
-import {RADIUS, SPACE} from '../../theme/metrics';
-import {AppText} from '../AppText';
+import {RADIUS, TYPE} from '../../theme/metrics';
 import {Icon, type IconName} from '../Icon';
 
-interface Props extends ViewProps {
+interface Props {
   icon?: IconName;
   label: string;
+  style?: StyleProp<ViewStyle>;
 }
 
+const drawIcon = (name: IconName) => () => (
+  <Icon name={name} size={18} color="onFill" />
+);
+
 /** A short reading, laid over the live view. */
-export function Pill({icon, label, style, ...view}: Props) {
+export function Pill({icon, label, style}: Props) {
   return (
-    <View style={[styles.pill, style]} {...view}>
-      {icon && <Icon name={icon} size={18} color="onFill" />}
-      <AppText variant="label" color="onFill" maxFontSizeMultiplier={1.4}>
-        {label}
-      </AppText>
-    </View>
+    <Chip
+      accessibilityRole="text"
+      icon={icon && drawIcon(icon)}
+      maxFontSizeMultiplier={1.4}
+      style={[styles.pill, style]}
+      textStyle={styles.label}>
+      {label}
+    </Chip>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SPACE.m,
-    paddingVertical: 6,
-    borderRadius: RADIUS.pill,
-    backgroundColor: OVERLAY.plate,
-  },
+  pill: {borderRadius: RADIUS.pill, backgroundColor: OVERLAY.plate},
+  label: {...TYPE.label, color: OVERLAY.solid},
 });

@@ -8,7 +8,7 @@ const STEPS = [
   {
     name: 'Calibrate',
     icon: 'numeric-1-circle',
-    advice: 'Raise the phone and zoom in, so that it can focus.',
+    advice: 'Raise the phone and zoom in, to stay sharp.',
   },
   {
     name: 'Crop',

@@ -1,12 +1,15 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog as PaperDialog, Portal} from 'react-native-paper';
+import {create} from 'zustand';
 import {RADIUS, SPACE} from '../../theme/metrics';
 import {Theme} from '../../theme/Theme';
 import {themed, useColors} from '../../theme/useColors';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Row} from '../Row';
+
+export const useOpenDialogCount = create<number>(() => 0);
 
 interface Props {
   title: string;
@@ -15,6 +18,8 @@ interface Props {
   actions?: ReactNode;
   /** One action a line, for more than fit side by side. */
   stacked?: boolean;
+  /** A stray tap beside the dialog does not dismiss it. */
+  sticky?: boolean;
   children?: ReactNode;
 }
 
@@ -24,15 +29,26 @@ export function Dialog({
   dismissLabel = 'Cancel',
   actions,
   stacked,
+  sticky,
   children,
 }: Props) {
   const styles = useStyles();
+  useEffect(() => {
+    useOpenDialogCount.setState(count => count + 1, true);
+    return () => useOpenDialogCount.setState(count => count - 1, true);
+  }, []);
+
   return (
     <Portal>
       <Theme colors={useColors()}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>
-            <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+            <PaperDialog
+              visible
+              dismissable={!sticky}
+              dismissableBackButton
+              onDismiss={onDismiss}
+              style={styles.dialog}>
               <View
                 role="dialog"
                 aria-modal

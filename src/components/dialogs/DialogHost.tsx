@@ -11,7 +11,7 @@ export function DialogHost() {
   if (questions.length === 0) {
     return (
       progress && (
-        <Dialog title={progress.label} onDismiss={progress.cancel}>
+        <Dialog title={progress.label} sticky onDismiss={progress.cancel}>
           <Progress {...progress} />
         </Dialog>
       )

@@ -8,7 +8,6 @@ import {Dialog} from './Dialog';
 export interface MenuItem {
   icon: IconName;
   title: string;
-  subtitle?: string;
   onPress(): unknown;
 }
 

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {nameField} from '../../rules/fields';
 import {Button} from '../Button';
 import {TextField} from '../forms/TextField';
+import {showFailure} from './ask';
 import {Dialog} from './Dialog';
 
 interface Props {
@@ -36,7 +37,12 @@ export function NameDialog({title, name = '', taken, onSave, onClose}: Props) {
       onDismiss={onClose}
       actions={<Button label="Save" onPress={handleSave} />}>
       <FormProvider {...form}>
-        <TextField name="name" label="Name" autoFocus />
+        <TextField
+          name="name"
+          label="Name"
+          autoFocus
+          onSubmitEditing={() => handleSave().catch(showFailure)}
+        />
       </FormProvider>
     </Dialog>
   );

@@ -20,7 +20,7 @@ export function SwitchRow({value, onChange, ...row}: Props) {
       {...row}>
       <Icon
         name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
-        size={48}
+        size={40}
         color={value ? 'success' : 'outline'}
       />
     </ListRow>

@@ -6,7 +6,7 @@ import {Field} from './Field';
 
 interface Props extends Pick<
   TextInputProps,
-  'autoFocus' | 'inputMode' | 'placeholder'
+  'autoFocus' | 'inputMode' | 'placeholder' | 'onSubmitEditing'
 > {
   /** The field's name in the surrounding form. */
   name: string;

@@ -31,21 +31,19 @@ export function SlipNotice({
   return (
     <Notice
       title={`Possible slip at ${describePlace(placeAt(session, index))}`}
-      message={`${SYMPTOMS[likely]} An extra shot is removed; a missed one gets an empty slot.`}>
+      message={`${SYMPTOMS[likely]} An extra shot is removed; a missed one gets an empty slot.`}
+      onDismiss={() => dismissSlip(session.id, slotId)}>
       <Button
-        kind="plain"
-        label="Ignore"
-        onPress={() => dismissSlip(session.id, slotId)}
-      />
-      <Button
-        kind={likely === 'extra' ? 'primary' : 'plain'}
+        kind={likely === 'extra' ? 'primary' : 'secondary'}
         label="Extra shot"
+        fills
         once
         onPress={repairBy(removeSlot)}
       />
       <Button
-        kind={likely === 'missed' ? 'primary' : 'plain'}
+        kind={likely === 'missed' ? 'primary' : 'secondary'}
         label="Missed shot"
+        fills
         once
         onPress={repairBy(insertSlotBefore)}
       />

@@ -4,21 +4,21 @@ import {firstOfClippedRun} from '../../rules/crops';
 import type {Session} from '../../types/records';
 import type {Navigation} from '../../types/routes';
 
-export function CaptureMenu({
-  navigation,
-  session,
-}: {
+interface Props {
   navigation: Navigation;
   session: Session;
-}) {
+  onImport(): void;
+}
+
+export function CaptureMenu({navigation, session, onImport}: Props) {
   const sessionId = session.id;
+  const importing = importMenuItem(navigation, sessionId);
   return (
     <MenuButton
       items={[
         session.cropMethod === 'manual' && {
           icon: 'crop',
           title: 'Adjust Crop',
-          subtitle: 'After the phone or the booth has moved',
           onPress: () =>
             navigation.navigate('CropSetup', {
               sessionId,
@@ -28,10 +28,16 @@ export function CaptureMenu({
         {
           icon: 'tune',
           title: 'Calibrate',
-          subtitle: 'Zoom, focus, exposure and light',
           onPress: () => navigation.navigate('Calibration', {sessionId}),
         },
-        importMenuItem(navigation, sessionId),
+        {
+          ...importing,
+          onPress() {
+            // The seller is about to pick the phone up.
+            onImport();
+            return importing.onPress();
+          },
+        },
       ]}
     />
   );

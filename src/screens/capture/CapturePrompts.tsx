@@ -41,7 +41,6 @@ export function CapturePrompts({shooter, session, place, isRetake}: Props) {
         <>
           {unshotCard && isReady && (
             <Button
-              icon="camera"
               label={`Shoot this as ${side}`}
               large
               once

@@ -60,7 +60,11 @@ export function Sitting({navigation, session, slotId}: Props) {
       actions={
         !slotId && (
           <>
-            <CaptureMenu navigation={navigation} session={session} />
+            <CaptureMenu
+              navigation={navigation}
+              session={session}
+              onImport={() => shooter.setPaused(true)}
+            />
             <Button label="Finish" once onPress={handleFinish} />
           </>
         )

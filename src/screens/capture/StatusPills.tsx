@@ -55,7 +55,6 @@ export function StatusPills({
         {hold && <Pill {...HOLDS[hold]} />}
       </Row>
       <Pill
-        aria-live="polite"
         label={counted(capturesIn(session.slots).length, 'photo')}
         style={styles.counter}
       />

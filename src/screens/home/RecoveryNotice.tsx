@@ -58,15 +58,11 @@ export function RecoveryNotice() {
   return (
     <ControlPanel>
       {unreadDamage ? (
-        <Notice title="The list of sessions was damaged" message={unreadDamage}>
-          {foundCount === 0 && (
-            <Button
-              kind="plain"
-              label="Dismiss"
-              onPress={() => setRead(true)}
-            />
-          )}
-        </Notice>
+        <Notice
+          title="The list of sessions was damaged"
+          message={unreadDamage}
+          onDismiss={() => setRead(true)}
+        />
       ) : null}
       {foundCount > 0 && (
         <Notice kind="info" title={`${photos} can be recovered`}>

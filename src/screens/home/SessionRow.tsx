@@ -11,6 +11,7 @@ import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {dayOf, MODE_LABELS} from '../../components/labels';
 import {SlotPicture} from '../../components/pictures/SlotPicture';
+import {Row} from '../../components/Row';
 import {showSession} from '../../components/showSession';
 import {Touchable} from '../../components/Touchable';
 import {capturesIn} from '../../rules/places';
@@ -79,18 +80,20 @@ export const SessionRow = memo(({session}: {session: Session}) => {
             <AppText variant="title" numberOfLines={2}>
               {name}
             </AppText>
-            <AppText variant="detail">
-              {MODE_LABELS[mode]} · {photos}
-            </AppText>
-            <AppText variant="detail">
+            <Row style={styles.details}>
+              <AppText variant="detail">{MODE_LABELS[mode]} ·</AppText>
+              <AppText variant="detail">{photos}</AppText>
+            </Row>
+            <Row style={styles.details}>
               <AppText
                 variant="detail"
                 color={STATUS_COLORS[status]}
                 style={styles.status}>
                 {capitalized(status)}
               </AppText>
-              {` · ${dayOf(createdAt)}`}
-            </AppText>
+              <AppText variant="detail">·</AppText>
+              <AppText variant="detail">{dayOf(createdAt)}</AppText>
+            </Row>
           </View>
           <Icon name="chevron-right" />
         </Touchable>
@@ -129,6 +132,7 @@ const useStyles = themed(colors =>
       marginLeft: SPACE.m,
       marginRight: TOUCH_TARGET - SPACE.s,
     },
+    details: {columnGap: SPACE.xs, rowGap: 0},
     status: {fontWeight: '600'},
     delete: {position: 'absolute', right: SPACE.xl + SPACE.xs},
     behind: {

@@ -34,27 +34,23 @@ export function PreviewMenu({navigation, session, onSelect}: Props) {
           {
             icon: 'rename-outline',
             title: 'Names and Numbers',
-            subtitle: 'Name, prefix, naming and start number',
             onPress: () => navigation.navigate('SessionDetails', {sessionId}),
           },
           hasPhotos &&
             session.cropMethod === 'manual' && {
               icon: 'crop',
               title: 'Adjust Crop',
-              subtitle: 'From a photo of your choice onward',
               onPress: handleAdjustCrop,
             },
           hasPhotos && {
             icon: 'rotate-right',
             title: 'Rotate',
-            subtitle: 'Every photo, or only some',
             onPress: () => setRotating(true),
           },
           hasPhotos &&
             session.mode === 'frontBack' && {
               icon: 'swap-horizontal',
               title: 'Swap All Sides',
-              subtitle: 'When the backs were shot first',
               onPress: async () =>
                 (await mayRenumber(session, 0)) && swapAllSides(sessionId),
             },

@@ -57,6 +57,7 @@ export function SaveToPhotosButton({
       kind="secondary"
       label={unsaved === fileCount ? 'Save All to Photos' : labelOnceBegun}
       fills
+      once
       disabled={unsaved === 0}
       onPress={handleSave}
     />

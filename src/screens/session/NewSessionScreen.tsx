@@ -8,12 +8,13 @@ import {ChoiceField} from '../../components/forms/ChoiceField';
 import {FormColumn} from '../../components/forms/FormColumn';
 import {TextField} from '../../components/forms/TextField';
 import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
+import {importAndShow} from '../../components/importFlow';
 import {MODE_LABELS, namesById} from '../../components/labels';
 import {Screen} from '../../components/Screen';
 import {showSession} from '../../components/showSession';
 import {prefixField, suggestPrefix} from '../../rules/fields';
 import {nextFreeNumber} from '../../rules/numbering';
-import {createSession} from '../../services/sessions/sessions';
+import {createSession, finishCapture} from '../../services/sessions/sessions';
 import {useRecords} from '../../store/recordsStore';
 import type {CardShape} from '../../types/geometry';
 import type {CropMethod} from '../../types/records';
@@ -84,17 +85,28 @@ export function NewSessionScreen({navigation}: ScreenProps<'NewSession'>) {
     suggestStartFor(text);
   };
 
-  const handleContinue = form.handleSubmit(
-    async choices => {
-      const startNumber = await askAboutNameClash(choices);
-      if (startNumber) {
-        const sessionId = await createSession({...choices, startNumber});
-        markSaved();
-        showSession(navigation, sessionId);
-      }
-    },
-    errors => errors.startNumber && setShowsMore(true),
+  const createAnd = (goOn: (sessionId: string) => unknown) =>
+    form.handleSubmit(
+      async choices => {
+        const startNumber = await askAboutNameClash(choices);
+        if (startNumber) {
+          const sessionId = await createSession({...choices, startNumber});
+          markSaved();
+          await goOn(sessionId);
+        }
+      },
+      errors => errors.startNumber && setShowsMore(true),
+    );
+
+  const handleContinue = createAnd(sessionId =>
+    showSession(navigation, sessionId),
   );
+
+  const handleImport = createAnd(async sessionId => {
+    await finishCapture(sessionId);
+    showSession(navigation, sessionId);
+    await importAndShow(navigation, sessionId);
+  });
 
   return (
     <FormProvider {...form}>
@@ -136,6 +148,13 @@ export function NewSessionScreen({navigation}: ScreenProps<'NewSession'>) {
               <NumberingFields
                 mode={mode}
                 onStartTyped={() => (typed.startNumber = true)}
+              />
+              <Button
+                kind="secondary"
+                icon="image-plus-outline"
+                label="Import Photos"
+                once
+                onPress={handleImport}
               />
             </Card>
           ) : (

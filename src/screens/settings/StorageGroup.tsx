@@ -1,13 +1,15 @@
 import prettyBytes from 'pretty-bytes';
 import {useEffect, useState} from 'react';
+import {Button} from '../../components/Button';
 import {confirmLoss, showFailure} from '../../components/dialogs/ask';
-import {Icon} from '../../components/Icon';
+import {Field} from '../../components/forms/Field';
 import {ListRow} from '../../components/ListRow';
 import {
   clearProcessedFiles,
   measureStorage,
   type StorageUse,
 } from '../../services/storage/space';
+import {ControlRow} from './ControlRow';
 import {Group} from './Group';
 
 export function StorageGroup() {
@@ -39,17 +41,17 @@ export function StorageGroup() {
             : 'Measuring…'
         }
       />
-      <ListRow
-        icon="broom"
-        title="Clear processed files"
-        subtitle={
-          use
-            ? `Frees ${prettyBytes(use.processedBytes)}. Your photos stay.`
-            : 'Your photos stay.'
-        }
-        onPress={handleClear}>
-        <Icon name="chevron-right" />
-      </ListRow>
+      <ControlRow icon="broom">
+        <Field
+          label="Processed files"
+          reading={use && prettyBytes(use.processedBytes)}>
+          <Button
+            kind="secondary"
+            label="Clear processed files"
+            onPress={handleClear}
+          />
+        </Field>
+      </ControlRow>
     </Group>
   );
 }

@@ -93,7 +93,7 @@ export function createShooter(target: ShotTarget): Shooter {
     try {
       if (await isStorageFull()) {
         store.setState({isFull: true});
-        throw new Error(STORAGE_FULL);
+        throw new Error(`${STORAGE_FULL}.`);
       }
       const {hold} = store.getState();
       const seesCard = hold !== 'noCard' && hold !== 'hand';
