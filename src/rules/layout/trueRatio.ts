@@ -12,7 +12,7 @@ const LENS_STEP = 1.01;
 /** How far from a right angle a measured corner may be by chance, in radians. */
 const CORNER_ERROR = 0.015;
 // How far a lens and a shape may stray from the usual, as logarithms.
-const LENS_SPREAD = 0.5;
+const LENS_SPREAD = 0.65;
 const SHAPE_SPREAD = 0.08;
 
 /**
