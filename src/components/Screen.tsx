@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CAMERA, LIGHT} from '../theme/colors';
-import {SPACE} from '../theme/metrics';
+import {PINNED_TEXT_SCALE, SPACE} from '../theme/metrics';
 import {themed, useColors} from '../theme/useColors';
 import {AppText} from './AppText';
 import {useOpenDialogCount} from './dialogs/Dialog';
@@ -49,11 +49,15 @@ export function Screen({title, subtitle, actions, footer, children}: Props) {
           <AppText
             role="heading"
             variant={isHome ? 'screenTitle' : 'heading'}
-            numberOfLines={1}>
+            numberOfLines={1}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="detail" numberOfLines={1}>
+            <AppText
+              variant="detail"
+              numberOfLines={1}
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               {subtitle}
             </AppText>
           ) : null}

@@ -7,6 +7,9 @@ export const RADIUS = {control: 8, card: 12, pill: 999};
 export const CONTROL_HEIGHT = 48;
 export const TOUCH_TARGET = 44;
 
+/** Text that cannot scroll away grows only this much, to leave the page room. */
+export const PINNED_TEXT_SCALE = 1.4;
+
 export const TYPE = {
   screenTitle: {fontSize: 24, fontWeight: 'bold'},
   heading: {fontSize: 20, fontWeight: '600'},

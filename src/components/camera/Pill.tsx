@@ -1,7 +1,7 @@
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {Chip} from 'react-native-paper';
 import {OVERLAY} from '../../theme/colors';
-import {RADIUS, TYPE} from '../../theme/metrics';
+import {PINNED_TEXT_SCALE, RADIUS, TYPE} from '../../theme/metrics';
 import {Icon, type IconName} from '../Icon';
 
 interface Props {
@@ -20,7 +20,7 @@ export function Pill({icon, label, style}: Props) {
     <Chip
       accessibilityRole="text"
       icon={icon && drawIcon(icon)}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
       style={[styles.pill, style]}
       textStyle={styles.label}>
       {label}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {SPACE} from '../../theme/metrics';
+import {PINNED_TEXT_SCALE, SPACE} from '../../theme/metrics';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Row} from '../Row';
@@ -44,14 +44,21 @@ export function SetupSteps({
               ) : (
                 <Icon name={icon} size={20} color={color} />
               )}
-              <AppText variant="detail" color={color} style={styles.name}>
+              <AppText
+                variant="detail"
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+                color={color}
+                style={styles.name}>
                 {name}
               </AppText>
             </View>
           );
         })}
       </Row>
-      <AppText variant="detail" style={styles.advice}>
+      <AppText
+        variant="detail"
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        style={styles.advice}>
         {STEPS[at].advice}
       </AppText>
     </View>

@@ -9,7 +9,7 @@ import {
   sidesPerCard,
 } from '../../rules/places';
 import {CAMERA} from '../../theme/colors';
-import {SPACE} from '../../theme/metrics';
+import {PINNED_TEXT_SCALE, SPACE} from '../../theme/metrics';
 import type {Session} from '../../types/records';
 
 const SHOWN = 4;
@@ -51,7 +51,7 @@ export function ShotStrip({
             <AppText
               variant="caption"
               color="detail"
-              maxFontSizeMultiplier={1.2}>
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               {place.cardNumber} {session.mode === 'frontBack' && place.side}
             </AppText>
           </View>

@@ -49,7 +49,7 @@ export const CornersScreen = withSession<ScreenProps<'Corners'>>(
     return (
       <Screen
         title="Corners"
-        subtitle="Drag each ring onto a corner"
+        subtitle="Drag the rings"
         footer={
           <Row>
             {capture.corners && (
