@@ -1,5 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {unzipSync} from 'fflate';
+import {swatch, upTo} from '../support/swatches';
 import {expectRightPairs} from './support/pairs';
 import {sellerAt} from './support/seller';
 import {WEB_URL} from './support/servers';
@@ -85,4 +86,37 @@ test('the browser’s Back goes to Home, where a swipe deletes after a question'
   await seller.sees('No sessions yet');
   await page.reload();
   await seller.sees('No sessions yet');
+});
+
+test('a long Preview mounts only the rows in view, and keeps its place', async ({
+  page,
+}) => {
+  const seller = sellerAt(page);
+  await page.goto(WEB_URL);
+  await seller.tap('New Session');
+  await seller.type('Name', 'Box');
+  await seller.choose('Front and back');
+  await seller.tap('More options');
+  const scans = upTo(100).map(async number => ({
+    name: `${number}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await swatch(number),
+  }));
+  await seller.pick('Import Photos', await Promise.all(scans));
+  await seller.sees('100 photos, and any still to come');
+  await seller.tap('Save');
+
+  await seller.button('Card 1, front').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(seller.button('Card 30, back')).toBeInViewport({timeout: 200});
+  }).toPass({intervals: [0]});
+  await seller.tap('Card 30, back');
+  await seller.tap('Swap Sides');
+  await seller.sees('Swapped the sides of card 30');
+  await expect(seller.button('Card 30, back')).toBeInViewport();
+
+  await seller.tap('Process');
+  await seller.sees('100 files ready', 150_000);
+  expect(await page.locator('[aria-label^="Card "]').count()).toBeLessThan(40);
 });

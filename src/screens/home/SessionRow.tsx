@@ -139,8 +139,9 @@ const useStyles = themed(colors =>
       width: 80,
       alignItems: 'center',
       justifyContent: 'center',
-      marginRight: SPACE.l,
-      marginVertical: SPACE.m / 2,
+      // Inset, so that no red shows around the card's corners.
+      marginRight: SPACE.l + 2,
+      marginVertical: SPACE.m / 2 + 2,
       borderRadius: RADIUS.card,
       backgroundColor: colors.dangerFill,
     },

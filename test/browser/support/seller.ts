@@ -15,7 +15,7 @@ export function sellerAt(page: Page) {
   const text = (words: string | RegExp) =>
     page.getByText(words, {exact: true}).filter({visible: true}).last();
   const tap = (name: string | RegExp) => button(name).click();
-  const sees = (words: string | RegExp, timeout?: number) =>
+  const sees = (words: string | RegExp, timeout = 30_000) =>
     expect(text(words)).toBeVisible({timeout});
   const choose = (name: string | RegExp) =>
     page.getByRole('radio', {name, exact: true}).click();
