@@ -9,7 +9,6 @@ import {createFileRepository} from '../store/fileRepository';
 import {openRecords, renewBackup} from '../store/recordsStore';
 import {NewerFormat, type Loaded} from '../store/Repository';
 import type {Records} from '../types/records';
-import {exclusively} from './storage/exclusive';
 import {settleFoundPhotos, setUnknownPhotosAside} from './storage/foundPhotos';
 import {TEMPORARY} from './storage/paths';
 import {discard} from './storage/safeFiles';
@@ -83,7 +82,7 @@ async function openAndTidy(): Promise<void> {
     return;
   }
   warmUp();
-  await exclusively(sweep).catch(() => {});
+  await sweep().catch(() => {});
 }
 
 /** Opens the records, once. After a failure it can be called again. */

@@ -10,6 +10,9 @@ import {listFinals} from './drawnImages';
 import {awaitsInspection, inspect} from './inspection';
 import {schedule} from './workQueue';
 
+/** Left to the session's first screen, which needs the disk for its pictures. */
+const FIRST_SCREEN_MS = 500;
+
 // Whatever fails here is tried again by Process, which can say why.
 const leaveToProcess = () => {};
 
@@ -84,8 +87,9 @@ export function workAhead(sessionId: string): () => void {
   }
 
   const unsubscribe = useRecords.subscribe(catchUp);
-  catchUp();
+  const opening = setTimeout(catchUp, FIRST_SCREEN_MS);
   return () => {
+    clearTimeout(opening);
     unsubscribe();
     stopper.abort();
   };

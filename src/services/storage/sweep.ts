@@ -1,7 +1,8 @@
 import {capturesIn} from '../../rules/places';
 import {useRecords} from '../../store/recordsStore';
-import {updateCaptures} from '../../store/sessionRecords';
+import {findSession, updateCaptures} from '../../store/sessionRecords';
 import type {Session} from '../../types/records';
+import {exclusively} from './exclusive';
 import {
   SESSION_FOLDERS,
   sessionFolder,
@@ -11,7 +12,9 @@ import {
 } from './paths';
 import {discard, discardAllBut, namesIn} from './safeFiles';
 
-async function matchPhotosToRecord({id, slots}: Session): Promise<void> {
+async function sweepSession({id, slots, output}: Session): Promise<void> {
+  await discardAllBut(sessionFolder('outputs', id), run => run === output?.id);
+
   const folder = sessionFolder('photos', id);
   const names = await namesIn(folder);
   const onDisk = new Set(names.map(stemOf));
@@ -26,11 +29,7 @@ async function matchPhotosToRecord({id, slots}: Session): Promise<void> {
   await updateCaptures(id, missing, () => ({broken: true}));
 }
 
-/**
- * Removes what an interrupted action left behind, and flags missing photos.
- * Photos that damaged records do not know must have been set aside first.
- */
-export async function sweep(): Promise<void> {
+async function sweepUnowned(): Promise<void> {
   const {sessions, presets} = useRecords.getState();
   const watermarks = new Set(
     [...sessions, ...presets].map(({style}) => style.watermarkImagePath),
@@ -44,11 +43,19 @@ export async function sweep(): Promise<void> {
   for (const folder of SESSION_FOLDERS) {
     await discardAllBut(folder, name => sessionIds.has(name));
   }
-  for (const session of sessions) {
-    await matchPhotosToRecord(session);
-    await discardAllBut(
-      sessionFolder('outputs', session.id),
-      name => name === session.output?.id,
-    );
+}
+
+/**
+ * Removes what an interrupted action left behind, and flags missing photos.
+ * Photos that damaged records do not know must have been set aside first.
+ */
+export async function sweep(): Promise<void> {
+  await exclusively(sweepUnowned);
+  // One session a turn, so that a shot never waits for the whole library.
+  for (const {id} of useRecords.getState().sessions) {
+    await exclusively(async () => {
+      const session = findSession(id);
+      return session && sweepSession(session);
+    });
   }
 }
