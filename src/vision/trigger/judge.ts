@@ -13,6 +13,8 @@ export interface Judge {
   follow(frame: GreyImage, stillSamples: number): void;
   /** The card of the present rest. */
   cardIn(frame: GreyImage): Candidate | null;
+  /** The same, if it has already been found. */
+  surveyedCard(): Box | null;
   verdictOn(frame: GreyImage): Verdict;
   /** `obscured` if fingers or blur may hide part of the card. */
   markShot(frame: GreyImage, card: Box | null, obscured?: boolean): void;
@@ -54,6 +56,7 @@ export function createJudge(booth: Booth): Judge {
 
   return {
     cardIn,
+    surveyedCard: () => survey?.card ?? null,
     markShot,
     follow(frame, stillSamples) {
       if (stillSamples === 0) {
