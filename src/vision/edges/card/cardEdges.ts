@@ -25,7 +25,7 @@ export function cardEdges(band: Band): CardEdge[] {
   const traces = findTraces(band);
   const solidities = traces.map(trace => solidity(band, trace, traces));
   const clearMm = Math.max(1, 2 * band.rowMm);
-  return traces.map((trace, index) => {
+  return traces.map(trace => {
     const outer = flank(band, trace, clearMm);
     const ground = flank(band, trace, GROUND_MM);
     const inside = flankColour(band, flank(band, trace, -clearMm));
@@ -35,7 +35,6 @@ export function cardEdges(band: Band): CardEdge[] {
       flankGap(band, flank(band, trace, -0.9), flank(band, trace, -1.7));
     const near = neighboursOf(trace, traces, solidities);
     const cues = {
-      solid: solidities[index],
       hueChanges: Math.log(1 + hueGap(inside, outside) / COLOUR_NOISE),
       hueChangesOutside: Math.log(
         1 + hueGap(outside, flankColour(band, ground)) / COLOUR_NOISE,

@@ -4,61 +4,58 @@
 
 export const CARD_WEIGHTS = {
   // One edge
-  solid: 0.5, // unbroken, sharp, and no longer than the card
-  hueChanges: 0.4, // in a way that a shadow cannot explain
-  hueChangesOutside: -0.4, // so the ground starts farther out
-  patchyOutside: -0.3, // more than the ground is, as print would be
-  cleanBorder: 1.3,
-  frameInside: 1,
-  frameDeepInside: 0.5,
-  boldJustInside: -0.7, // so this is a halo or a thin shadow
-  edgesInside: -0.5,
-  edgeJustOutside: 0.3,
-  edgeOutside: -0.4, // a border's width away, so this may be the frame
+  hueChanges: 0.47, // in a way that a shadow cannot explain
+  hueChangesOutside: -0.47, // so the ground starts farther out
+  patchyOutside: -0.38, // more than the ground is, as print would be
+  cleanBorder: 1.25,
+  frameInside: 1.1,
+  frameDeepInside: 0, // counts only for a sleeve
+  boldJustInside: -0.52, // so this is a halo or a thin shadow
+  edgesInside: -0.29,
+  edgeJustOutside: 0.48,
+  edgeOutside: -0.52, // a border's width away, so this may be the frame
 
   // One corner
-  stopsShort: -1.7,
-  overshoots: -1.1,
-  rounded: 2,
-  hollow: -1.6, // ground shows where a card would cover it
-  coloursDiffer: -0.9,
-  widthsDiffer: -0.6,
-  strengthsDiffer: -0.5,
+  stopsShort: -2.11,
+  overshoots: -1.17,
+  rounded: 1.95,
+  hollow: -1.14, // ground shows where a card would cover it
+  coloursDiffer: -0.94,
+  widthsDiffer: -0.66,
+  strengthsDiffer: -0.52,
 
   // The whole outline
-  found: 5,
-  offRatio: -2.4,
-  sheared: -1.1,
-  partOfLarger: -0.5,
-  spills: -0.7, // its lead's lines go on past the corners
-  blank: -0.7,
+  found: 7.54,
+  offRatio: -2.65,
+  sheared: -1.16,
+  partOfLarger: -0.62,
+  spills: -1.05, // its lead's lines go on past the corners
+  blank: -1.51,
 };
 
 /** Added to the card's weights to read an outline as a sleeve: square, wider, and with nothing outside it. */
 export const SLEEVE_SHIFTS = {
-  frameDeepInside: 0.7,
-  edgeJustOutside: -1.9,
-  edgeOutside: -1.3,
-  rounded: -2.2,
-  widthsDiffer: 1,
-  found: -1,
+  frameDeepInside: 1.32,
+  edgeJustOutside: -1.61,
+  edgeOutside: -1.53,
+  rounded: -1.82,
+  widthsDiffer: 0.9,
+  found: -2.83,
 };
 
 export const HOLDER_WEIGHTS = {
   // One edge
-  unbroken: 2.5,
-  misplaced: -0.65, // from where the card says that it should be
-  askew: -1,
-  gleams: 0.9,
-  changesOutside: -0.5,
-  edgeOutside: -2.3,
+  unbroken: 2.39,
+  misplaced: -0.63, // from where the card says that it should be
+  askew: -0.86,
+  gleams: 1.14,
+  edgeOutside: -4.6,
 
   // One corner
-  stopsShort: -1.7,
-  overshoots: -1.5,
+  stopsShort: -1.71,
 
   // The whole outline
-  found: 6,
-  offRatio: -1.8,
-  lopsided: -0.8, // the card is not midway between its sides
+  found: -2,
+  offRatio: -1.72,
+  lopsided: -0.78, // the card is not midway between its sides
 };

@@ -31,11 +31,8 @@ function expectedOutline(card: Quad, holder: Holder): Quad {
 }
 
 function judgeHolderCorner(arriving: Edge, leaving: Edge): Evidence {
-  const cues = {
-    stopsShort: 1 - showsPast(arriving.trace, leaving.trace, [-9, -5]),
-    overshoots: showsPast(arriving.trace, leaving.trace, [3, 7]),
-  };
-  return weigh(cues, HOLDER_WEIGHTS);
+  const stopsShort = 1 - showsPast(arriving.trace, leaving.trace, [-9, -5]);
+  return weigh({stopsShort}, HOLDER_WEIGHTS);
 }
 
 /** Outlines for the holder round a card, best first. A slab's label lies beyond the card's first side. */

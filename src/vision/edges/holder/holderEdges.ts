@@ -3,10 +3,9 @@
 import type {Edge} from '../choice/candidates';
 import {weigh} from '../choice/evidence';
 import {HOLDER_WEIGHTS} from '../choice/weights';
-import {COLOUR_NOISE} from '../colours';
 import {degree} from '../geometry/numbers';
 import type {Band} from '../sides/band';
-import {flank, flankColour, flankGap} from '../sides/flanks';
+import {flank, flankColour} from '../sides/flanks';
 import {parallelism, solidity} from '../sides/solidity';
 import {findTraces} from '../sides/traces';
 
@@ -26,9 +25,6 @@ export function holderEdges(band: Band): Edge[] {
       misplaced: (trace.outMm / 3) ** 2,
       askew: Math.abs(trace.driftMm),
       gleams: degree(gleam, -30, 30),
-      changesOutside: Math.log(
-        1 + flankGap(band, outer, flank(band, trace, 5)) / COLOUR_NOISE,
-      ),
       edgeOutside: traces.reduce(
         (most, other, index) =>
           Math.max(
