@@ -5,24 +5,19 @@ import {DEMO_URL, WEB_URL} from './test/browser/support/servers';
 // Workers read this file again, and inherit the answer.
 process.env.CHROME_PATH = findChromium();
 
-/**
- * Vite serves each config once in a checkout. To test against servers that are
- * running, set REUSE_SERVERS, DEMO_PORT and WEB_PORT.
- */
-function buildAndServe(viteConfig: string, url: string) {
+/** The tests have builds of their own, so they leave a running demo alone. */
+function buildAndServe(build: 'demo' | 'release', url: string) {
   const {port, pathname} = new URL(url);
-  const build = `--config ${viteConfig} --outDir ../build/test-${port}`;
+  const config = `--config test/browser/builds/${build}.config.mts`;
   return {
-    command: `npx vite build ${build} && npx vite preview ${build} --port ${port} --strictPort --base ${pathname}`,
+    command: `npx vite build ${config} && npx vite preview ${config} --port ${port} --strictPort --base ${pathname}`,
     url,
-    reuseExistingServer: Boolean(process.env.REUSE_SERVERS),
     timeout: 300_000,
   };
 }
 
 export default defineConfig({
   testDir: 'test/browser',
-  outputDir: `test-results/${new URL(DEMO_URL).port}`,
   workers: 1,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
@@ -37,7 +32,7 @@ export default defineConfig({
     launchOptions: {executablePath: process.env.CHROME_PATH},
   },
   webServer: [
-    buildAndServe('dev/vite.config.mts', DEMO_URL),
-    buildAndServe('vite.config.mts', WEB_URL),
+    buildAndServe('demo', DEMO_URL),
+    buildAndServe('release', WEB_URL),
   ],
 });
