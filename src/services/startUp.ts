@@ -15,7 +15,7 @@ import {discard} from './storage/safeFiles';
 import {explainFailure} from './storage/space';
 import {sweep} from './storage/sweep';
 
-export type StartUp =
+type StartUp =
   | {phase: 'opening' | 'openElsewhere' | 'newerFormat'}
   | {phase: 'failed'; reason: string}
   | {phase: 'open'; damage: 'none' | 'backupOpened' | 'unreadable'};

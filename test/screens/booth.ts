@@ -23,7 +23,7 @@ function cardShapes(face: number, shift: number): string {
   </g>`;
 }
 
-export function boothPhoto(face: number | null, shift = 0): Promise<Buffer> {
+function boothPhoto(face: number | null, shift = 0): Promise<Buffer> {
   const card = face === null ? '' : cardShapes(face, shift);
   return drawing(
     SIZE,

@@ -7,7 +7,7 @@ export const GEM_ON = '#eb28c8';
 export const GEM_OFF = '#0096ff';
 
 const NUMBER_BITS = 10;
-export const LAST_CARD = 2 ** NUMBER_BITS - 1;
+const LAST_CARD = 2 ** NUMBER_BITS - 1;
 
 // Both ends are on, so the row can be found, and the gems next to them differ,
 // so it cannot be read backwards.

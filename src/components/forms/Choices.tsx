@@ -5,7 +5,7 @@ import {AppText} from '../AppText';
 import {Row} from '../Row';
 import {Touchable} from '../Touchable';
 
-export interface ChoicesProps<Value extends string> {
+interface ChoicesProps<Value extends string> {
   label: string;
   /** Each value's label, in the order to show them. */
   options: Record<Value, string>;

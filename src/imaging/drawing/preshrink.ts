@@ -14,7 +14,7 @@ const MOST_LINEAR_REDUCTION = 1.8;
 /** Pixels kept around the part, for the filter to read at its edges. */
 const APRON = 2;
 
-export interface ImagePart {
+interface ImagePart {
   image: SkImage;
   /** In the image's pixels. */
   corners: Quad;

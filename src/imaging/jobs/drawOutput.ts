@@ -10,7 +10,7 @@ import {drawPhoto} from '../drawing/drawPhoto';
 import {planWarp} from '../drawing/warp';
 import {planWatermark, type Watermark} from '../drawing/watermark';
 
-export interface OutputOrder {
+interface OutputOrder {
   photo: EncodedImage;
   recipe: Recipe;
   watermark: Watermark | null;

@@ -9,7 +9,7 @@ import type {Studio} from '../drawing/Studio';
 import {makePixels} from '../drawing/surface';
 import {planWarp} from '../drawing/warp';
 
-export interface FaceOrder {
+interface FaceOrder {
   photo: EncodedImage;
   region: Region;
   size: Size;

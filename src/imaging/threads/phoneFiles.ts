@@ -9,7 +9,7 @@ import type {EncodedImage} from '../drawing/decode';
 import type {ImageHeader} from '../header/ImageHeader';
 import {readHeader} from '../header/readHeader';
 import {UnreadableImage} from '../UnreadableImage';
-import {withDeadline} from './withDeadline';
+import {withDeadline} from '../../native/withDeadline';
 
 /** On Android, Skia never answers when it cannot read a file. */
 const READ_DEADLINE_SECONDS = 20;

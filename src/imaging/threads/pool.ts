@@ -1,7 +1,7 @@
 import {Semaphore} from 'async-mutex';
 import {reviveError, UnreadableImage} from '../UnreadableImage';
 import type {Tasks} from './tasks';
-import {withDeadline} from './withDeadline';
+import {withDeadline} from '../../native/withDeadline';
 
 const TASK_DEADLINE_SECONDS = 120;
 
@@ -13,7 +13,7 @@ export interface Thread {
 
 export type StartThread = (onCrash: (error: Error) => void) => Thread;
 
-export interface Pool {
+interface Pool {
   warmUp(): void;
   /** Runs on the lowest idle thread, and waits for one if all are busy. */
   run<T>(ask: (tasks: Tasks) => Promise<T>): Promise<T>;

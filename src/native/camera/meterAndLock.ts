@@ -5,9 +5,9 @@ import type {
   MeteringPoint,
 } from 'react-native-vision-camera';
 import type {LockScope} from '../../types/camera';
-import {withDeadline} from './withDeadline';
+import {withDeadline} from '../withDeadline';
 
-const METERING_MS = 2000;
+const METERING_SECONDS = 2;
 
 function modesToMeter(device: CameraDevice, scope: LockScope): MeteringMode[] {
   const modes: MeteringMode[] = [];
@@ -44,7 +44,7 @@ export async function meterAndLock(
   if (device.supportsExposureLocking) {
     // iOS waits for every metered value to move, and one that is already right
     // never does. What the camera has by then is locked as it stands.
-    await withDeadline(metering, METERING_MS).catch(async () => {
+    await withDeadline(metering, METERING_SECONDS).catch(async () => {
       await controller.lockCurrentExposure();
       if (scope.focus && device.supportsFocusLocking) {
         await controller.lockCurrentFocus();

@@ -21,7 +21,7 @@ import {trueRatio} from './trueRatio';
 const CARD_MARGIN = 0.03;
 
 /** The part of a photo that becomes a rectangular picture. */
-export interface Cutout {
+interface Cutout {
   /** From 0 to 1 over the photo, clockwise from the picture's top left. */
   corners: Quad;
   /** The picture's width divided by its height. */

@@ -5,7 +5,7 @@ import type {Point, Quad} from '../../types/geometry';
 export type Projection = number[];
 
 /** Applies `first`, then `second`. */
-export function compose(first: Projection, second: Projection): Projection {
+function compose(first: Projection, second: Projection): Projection {
   return first.map((_, index) => {
     const column = index % 3;
     const row = index - column;
@@ -17,7 +17,7 @@ export function compose(first: Projection, second: Projection): Projection {
   });
 }
 
-export function invert([a, b, c, d, e, f, g, h, i]: Projection): Projection {
+function invert([a, b, c, d, e, f, g, h, i]: Projection): Projection {
   const adjugate = [
     [e * i - f * h, c * h - b * i, b * f - c * e],
     [f * g - d * i, a * i - c * g, c * d - a * f],

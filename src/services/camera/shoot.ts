@@ -1,7 +1,7 @@
-import {withDeadline} from '../../native/camera/withDeadline';
+import {withDeadline} from '../../native/withDeadline';
 import type {CameraControls, ShotOptions, TakenPhoto} from '../../types/camera';
 
-const SHOT_DEADLINE_MS = 10_000;
+const SHOT_DEADLINE_SECONDS = 10;
 
 async function expose(camera: CameraControls, shot: ShotOptions) {
   let isExposing = true;
@@ -14,11 +14,13 @@ async function expose(camera: CameraControls, shot: ShotOptions) {
 
   shot.onExposing?.();
   const taking = camera.shoot(endExposure);
-  const photo = await withDeadline(taking, SHOT_DEADLINE_MS).catch(cause => {
-    isExposing = false;
-    discard(taking);
-    throw new Error('The camera could not take the photo.', {cause});
-  });
+  const photo = await withDeadline(taking, SHOT_DEADLINE_SECONDS).catch(
+    cause => {
+      isExposing = false;
+      discard(taking);
+      throw new Error('The camera could not take the photo.', {cause});
+    },
+  );
   endExposure();
   return photo;
 }

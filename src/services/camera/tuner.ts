@@ -1,18 +1,18 @@
 import {shallow} from 'zustand/vanilla/shallow';
-import {withDeadline} from '../../native/camera/withDeadline';
+import {withDeadline} from '../../native/withDeadline';
 import type {CameraControls, CameraState} from '../../types/camera';
 import type {Point} from '../../types/geometry';
 import type {CameraSettings} from '../../types/records';
 import {adjustments, targetFor, type Target} from './adjustments';
 import {BRIEF_SETTLING, FULL_SETTLING, type SampleGate} from './sampleGate';
 
-const STEP_DEADLINE_MS = 2000;
+const STEP_DEADLINE_SECONDS = 2;
 // Android gives up on focusing after five seconds, and locks what it has.
-const LOCK_DEADLINE_MS = 6000;
+const LOCK_DEADLINE_SECONDS = 6;
 const LOCK_ATTEMPTS = 2;
 
 /** Sets a running camera's lens. Callers take turns, and no call rejects. */
-export interface Tuner {
+interface Tuner {
   /** Any change ends a lock, which was metered under the old settings. */
   tune(settings: CameraSettings): Promise<void>;
   unlock(settings: CameraSettings): Promise<void>;
@@ -38,12 +38,12 @@ export function createTuner(parts: TunerParts): Tuner {
 
   const canLock = () => camera.abilities.lock && failedLocks < LOCK_ATTEMPTS;
 
-  async function attempt(step: () => Promise<void>, deadlineMs: number) {
+  async function attempt(step: () => Promise<void>, seconds: number) {
     if (!isRunning()) {
       return false;
     }
     try {
-      await withDeadline(step(), deadlineMs);
+      await withDeadline(step(), seconds);
       return true;
     } catch {
       return false;
@@ -58,8 +58,8 @@ export function createTuner(parts: TunerParts): Tuner {
     gate.close();
     for (const step of steps) {
       // A refused step gets one more try, and never keeps the next from its own.
-      if (!(await attempt(step, STEP_DEADLINE_MS))) {
-        await attempt(step, STEP_DEADLINE_MS);
+      if (!(await attempt(step, STEP_DEADLINE_SECONDS))) {
+        await attempt(step, STEP_DEADLINE_SECONDS);
       }
     }
     gate.openOnceSettled(steps.length > 0 ? FULL_SETTLING : BRIEF_SETTLING);
@@ -88,7 +88,7 @@ export function createTuner(parts: TunerParts): Tuner {
       report({locked: false});
       locked = await attempt(
         () => camera.lockOn(point, scope),
-        LOCK_DEADLINE_MS,
+        LOCK_DEADLINE_SECONDS,
       );
       failedLocks = locked ? 0 : failedLocks + 1;
       report({locked, abilities: {...camera.abilities, lock: canLock()}});

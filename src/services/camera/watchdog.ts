@@ -1,7 +1,7 @@
 const CHECK_INTERVAL_MS = 1000;
 const SILENT_CHECKS = 10;
 
-export interface Watchdog {
+interface Watchdog {
   start(): void;
   feed(): void;
   stop(): void;

@@ -3,7 +3,7 @@ import {THREAD_COUNT} from '../../imaging/images';
 
 const PRIORITIES = {onScreen: 3, process: 2, inspection: 1, ahead: 0};
 
-export type Urgency = keyof typeof PRIORITIES;
+type Urgency = keyof typeof PRIORITIES;
 
 const threads = new Semaphore(THREAD_COUNT);
 const underWay = new Map<string, Promise<unknown>>();

@@ -12,7 +12,7 @@ export interface Picture {
   box: Box;
 }
 
-export interface Match {
+interface Match {
   same: boolean;
   /** Up to 1. Fronts that share a layout score high too. */
   correlation: number;

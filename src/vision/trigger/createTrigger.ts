@@ -2,13 +2,7 @@ import type {GreyImage, Size} from '../../types/geometry';
 import {createMachine} from './machine';
 import type {Reading, Trigger, TriggerOptions} from './types';
 
-export type {
-  Hold,
-  Reading,
-  Trigger,
-  TriggerOptions,
-  TriggerState,
-} from './types';
+export type {Hold, Reading, TriggerOptions, TriggerState} from './types';
 
 const NOTHING_SEEN: Reading = {
   state: 'waiting',

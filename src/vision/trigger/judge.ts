@@ -5,10 +5,10 @@ import type {Booth} from './booth';
 import {onSameSpot} from './boxes';
 import type {Candidate} from './candidates';
 
-export type Verdict = 'newCard' | 'sameCard' | 'noCard';
+type Verdict = 'newCard' | 'sameCard' | 'noCard';
 
 /** Knows which card was shot last, and so whether what lies there is due a shot. */
-export interface Judge {
+interface Judge {
   /** Takes every sample from the start of a motion to the verdict on it. */
   follow(frame: GreyImage, stillSamples: number): void;
   /** The card of the present rest. */

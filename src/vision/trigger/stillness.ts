@@ -6,13 +6,13 @@ const CREEP = 2;
 /** Anything slower is drifting daylight. */
 const CREEP_SAMPLES = 16;
 
-export interface Stillness {
+interface Stillness {
   moving: boolean;
   stillMs: number;
   stillSamples: number;
 }
 
-export type StillnessClock = (view: Patch, timeMs: number) => Stillness;
+type StillnessClock = (view: Patch, timeMs: number) => Stillness;
 
 /** Times stillness from the last sample that differed from the one before it. */
 export function createStillnessClock(threshold: number): StillnessClock {

@@ -7,7 +7,7 @@ import {NO_SHIFT, findBump, type Shift} from './bump';
 import {readRing, ringAround} from './rings';
 
 /** What lies around a card, next to an earlier view with no hand in it. */
-export type Surround = 'clear' | 'hand' | 'otherBackdrop';
+type Surround = 'clear' | 'hand' | 'otherBackdrop';
 
 /** Light changes more evenly than this. */
 const MAX_UNEVENNESS = 0.15;

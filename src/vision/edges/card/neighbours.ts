@@ -9,7 +9,7 @@ const BORDER_MM = 3;
 const NO_BORDER_MM = 9;
 
 /** What the other edges on a side say about one of them. Each but `borderMm` is 0 when there is no such edge. */
-export interface Neighbours {
+interface Neighbours {
   /** How far in the nearest plain line lies. */
   borderMm: number;
   frameInside: number;

@@ -24,7 +24,7 @@ export interface Candidate {
   evidence: Evidence[];
 }
 
-export interface Judges<E extends Edge> {
+interface Judges<E extends Edge> {
   corner: (arriving: E, leaving: E, point: Point) => Evidence;
   outline: (quad: Quad, edges: E[]) => Evidence;
 }

@@ -7,7 +7,7 @@ import {triangleArea} from './lines';
 const FOCAL_LENGTHS = [0.7, 0.85, 1.1, 1.6];
 
 /** An outline as it would look from straight above. */
-export interface TrueShape {
+interface TrueShape {
   /** The first side's length over the second's. */
   aspect: number;
   /** The cosine of the angle between the sides: 0 for a rectangle. */

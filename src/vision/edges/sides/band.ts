@@ -22,7 +22,7 @@ const ROW_OFFSETS = [-0.125, 0.375, -0.375, 0.125];
 const FIXED_ONE = 1 << 12;
 
 /** Millimetres outside a side; negative is inside. */
-export interface Span {
+interface Span {
   from: number;
   to: number;
 }

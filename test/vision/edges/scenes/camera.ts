@@ -12,7 +12,7 @@ export interface Pose extends Size {
   offset: Point;
 }
 
-export interface Camera extends Size {
+interface Camera extends Size {
   toPicture(x: number, y: number): Point;
   toTable(x: number, y: number): Point;
 }

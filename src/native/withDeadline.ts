@@ -8,7 +8,7 @@ export function withDeadline<T>(work: Promise<T>, seconds: number): Promise<T> {
     const ticker = setInterval(() => {
       if (--left <= 0) {
         clearInterval(ticker);
-        reject(new Error('Work on an image stopped answering.'));
+        reject(new Error(`No answer in ${seconds} seconds.`));
       }
     }, 1000);
     work.finally(() => clearInterval(ticker)).then(resolve, reject);
