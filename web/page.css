@@ -37,6 +37,12 @@ body {
   background: var(--page);
 }
 
+/* A covered screen keeps its size, or its list would lose its place and mount every row. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 @media (min-width: 600px) {
   #app {
     max-width: 480px;

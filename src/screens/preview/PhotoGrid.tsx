@@ -1,8 +1,8 @@
+import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {LongList} from '../../components/LongList';
 import type {Doubt} from '../../rules/doubts';
 import {placeAt, sidesPerCard} from '../../rules/places';
 import {SPACE} from '../../theme/metrics';
@@ -57,7 +57,7 @@ export function PhotoGrid({
   );
 
   return (
-    <LongList
+    <FlashList
       // The other filter's list starts at its top.
       key={String(onlyDoubtful)}
       data={cards}

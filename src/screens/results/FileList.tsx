@@ -1,6 +1,6 @@
+import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 import {Choices} from '../../components/forms/Choices';
-import {LongList} from '../../components/LongList';
 import {toggled} from '../../rules/toggled';
 import {SPACE} from '../../theme/metrics';
 import type {OutputFile, Session} from '../../types/records';
@@ -31,7 +31,7 @@ export function FileList({session, files, selection, onSelect}: Props) {
   );
 
   return (
-    <LongList
+    <FlashList
       data={files}
       keyExtractor={file => file.fileName}
       contentContainerStyle={styles.list}
