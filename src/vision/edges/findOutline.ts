@@ -3,7 +3,6 @@
 import {SHAPE_RATIOS} from '../../rules/cardShapes';
 import type {ColorImage, Quad, Size} from '../../types/geometry';
 import {cardCandidates} from './card/card';
-import {bestFirst} from './choice/candidates';
 import {verdictOn} from './choice/verdict';
 import type {Verdict} from './choice/verdict';
 import {openPhoto} from './colours';
@@ -12,7 +11,7 @@ import {nearestCorner, startingAt} from './geometry/lines';
 import {degree} from './geometry/numbers';
 import {holderFor, SLAB} from './geometry/sizes';
 import type {Holder} from './geometry/sizes';
-import {holderCandidates} from './holder/holder';
+import {holderCandidates, holdersAround} from './holder/holder';
 import {turnedToLabel} from './holder/label';
 import {sketchOf} from './sketch/sketch';
 
@@ -27,21 +26,14 @@ function findCard(photo: Photo, ratio: number): Verdict | null {
   const sketch = sketchOf(photo);
   const card = verdictOn(cardCandidates(photo, sketch, ratio));
   const graded = card && turnedToLabel(card.quad, sketch);
-  return graded ? verdictOn(holderCandidates(photo, graded, SLAB)) : card;
+  return graded ? verdictOn(holdersAround(photo, graded, SLAB)) : card;
 }
 
 /** Clear plastic is faint and the card in it is bold, so the card says where to look. */
 function findHolder(photo: Photo, holder: Holder): Verdict | null {
   const sketch = sketchOf(photo);
   const card = verdictOn(cardCandidates(photo, sketch, SHAPE_RATIOS.standard));
-  if (!card) {
-    return null;
-  }
-  const waysUp =
-    holder.riseMm > 0 ? [card.quad, startingAt(card.quad, 2)] : [card.quad];
-  return verdictOn(
-    bestFirst(waysUp.flatMap(quad => holderCandidates(photo, quad, holder))),
-  );
+  return card && verdictOn(holderCandidates(photo, card.quad, holder));
 }
 
 function normalised(quad: Quad, {width, height}: Size): Quad {

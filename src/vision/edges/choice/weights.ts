@@ -45,17 +45,18 @@ export const SLEEVE_SHIFTS = {
 
 export const HOLDER_WEIGHTS = {
   // One edge
-  unbroken: 2.39,
-  misplaced: -0.63, // from where the card says that it should be
-  askew: -0.86,
-  gleams: 1.14,
-  edgeOutside: -4.6,
+  unbroken: 3.17,
+  misplaced: -0.72, // from where the card says that it should be
+  askew: -1.45,
+  gleams: 0.35,
+  edgeOutside: -4.52,
 
   // One corner
-  stopsShort: -1.71,
+  stopsShort: -1.69,
 
   // The whole outline
-  found: -2,
-  offRatio: -1.72,
-  lopsided: -0.78, // the card is not midway between its sides
+  found: -0.03,
+  isBoldest: -1.63, // it stood out more than the card in it
+  offRatio: -2.33,
+  lopsided: -0.83, // the card is not midway between its sides
 };

@@ -1,12 +1,13 @@
 'worklet';
 
-import type {Quad} from '../../../types/geometry';
+import type {Quad, Size} from '../../../types/geometry';
 import {bestFirst, combineEdges} from '../choice/candidates';
 import type {Candidate, Edge} from '../choice/candidates';
 import {weigh} from '../choice/evidence';
 import type {Evidence} from '../choice/evidence';
 import {HOLDER_WEIGHTS} from '../choice/weights';
 import type {Photo} from '../colours';
+import {startingAt} from '../geometry/lines';
 import {surprise} from '../geometry/numbers';
 import {planeOf, ratioError, trueShape} from '../geometry/perspective';
 import {CARD_MM} from '../geometry/sizes';
@@ -35,32 +36,57 @@ function judgeHolderCorner(arriving: Edge, leaving: Edge): Evidence {
   return weigh({stopsShort}, HOLDER_WEIGHTS);
 }
 
-/** Outlines for the holder round a card, best first. A slab's label lies beyond the card's first side. */
-export function holderCandidates(
+function misfit(photo: Photo, quad: Quad, {width, height}: Size): number {
+  return ratioError(trueShape(quad, photo), width / height);
+}
+
+function candidatesNear(
   photo: Photo,
-  card: Quad,
+  expected: Quad,
   holder: Holder,
+  isBoldest: boolean,
 ): Candidate[] {
-  const bands = bandsAround(
-    photo,
-    expectedOutline(card, holder),
-    holder,
-    SEARCH_SPAN,
-  );
-  const candidates = combineEdges(bands.map(holderEdges), {
+  const bands = bandsAround(photo, expected, holder, SEARCH_SPAN);
+  return combineEdges(bands.map(holderEdges), {
     corner: judgeHolderCorner,
     outline: (quad, edges) => {
-      const error = ratioError(
-        trueShape(quad, photo),
-        holder.width / holder.height,
-      );
       const cues = {
         found: 1,
-        offRatio: surprise(error, 0.03),
+        isBoldest: Number(isBoldest),
+        offRatio: surprise(misfit(photo, quad, holder), 0.03),
         lopsided: Math.abs(edges[1].trace.outMm - edges[3].trace.outMm),
       };
       return weigh(cues, HOLDER_WEIGHTS);
     },
   });
-  return bestFirst(candidates);
+}
+
+/** Outlines for the holder round a card, best first. A slab's label lies beyond the card's first side. */
+export function holdersAround(
+  photo: Photo,
+  card: Quad,
+  holder: Holder,
+): Candidate[] {
+  return bestFirst(
+    candidatesNear(photo, expectedOutline(card, holder), holder, false),
+  );
+}
+
+/** The boldest outline in a photo may be the card, either way up, or the holder itself. */
+export function holderCandidates(
+  photo: Photo,
+  boldest: Quad,
+  holder: Holder,
+): Candidate[] {
+  const waysUp =
+    holder.riseMm > 0 ? [boldest, startingAt(boldest, 2)] : [boldest];
+  const isHolderShaped =
+    misfit(photo, boldest, holder) < misfit(photo, boldest, CARD_MM);
+  return bestFirst(
+    waysUp
+      .flatMap(card => holdersAround(photo, card, holder))
+      .concat(
+        isHolderShaped ? candidatesNear(photo, boldest, holder, true) : [],
+      ),
+  );
 }

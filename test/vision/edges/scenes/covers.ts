@@ -68,6 +68,16 @@ function sleeve(card: Plate, dice: Dice, backing?: Rgb): Cover {
   };
 }
 
+/** Some top-loaders are sold with a coloured border. */
+function printedRim(shape: Plate, dice: Dice): Layer {
+  const ink = anyColour(dice, 20, 220, 60);
+  const rimMm = dice.between(3.5, 5);
+  return (colour, x, y) => {
+    const depth = -outside(shape, x, y);
+    coat(colour, ink, depth > 0 && depth < rimMm ? 1 : 0);
+  };
+}
+
 function topLoader(card: Plate, dice: Dice): Cover {
   const shape = plate(
     dice.between(75.5, 77.5),
@@ -84,6 +94,7 @@ function topLoader(card: Plate, dice: Dice): Cover {
       dice.chance(0.6) ? sleeve(card, dice).over : stacked(),
       plastic(pocket, dice, 0.3, dice.between(0.05, 0.4)),
       plastic(shape, dice, dice.between(0.4, 1), dice.between(0.25, 0.8)),
+      dice.chance(0.25) ? printedRim(shape, dice) : stacked(),
     ),
     opacity: dice.between(0.1, 0.3),
   };
