@@ -1,3 +1,4 @@
+import {delay} from 'es-toolkit';
 import {files} from '../../native/files';
 import {DRAW_AHEAD_FREE_BYTES} from '../../rules/limits';
 import {capturesIn} from '../../rules/places';
@@ -12,9 +13,20 @@ import {schedule} from './workQueue';
 
 /** Left to the session's first screen, which needs the disk for its pictures. */
 const FIRST_SCREEN_MS = 500;
+const PLANS_AT_A_TIME = 200;
 
 // Whatever fails here is tried again by Process, which can say why.
 const leaveToProcess = () => {};
+
+/** Plans are remembered, but making a long session's all at once would stall the trigger. */
+async function planGradually(session: Session): Promise<void> {
+  for (let count = 1; count <= session.slots.length; count++) {
+    planImage(session, count - 1);
+    if (count % PLANS_AT_A_TIME === 0) {
+      await delay(0);
+    }
+  }
+}
 
 function firstUndrawn(session: Session, drawn: Set<string>): ImagePlan | null {
   for (let index = 0; index < session.slots.length; index++) {
@@ -57,7 +69,10 @@ export function workAhead(sessionId: string): () => void {
       drawn = null;
       return false;
     }
-    drawn ??= new Set((await listFinals(session)).keys());
+    if (!drawn) {
+      await planGradually(session);
+      drawn = new Set((await listFinals(session)).keys());
+    }
     const plan = firstUndrawn(findSession(sessionId) ?? session, drawn);
     if (!plan || (await files.freeBytes()) < DRAW_AHEAD_FREE_BYTES) {
       return false;
