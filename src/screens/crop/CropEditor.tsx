@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {
   CornerHandle,
   HANDLE_REACH,
@@ -10,7 +10,7 @@ import {StoredImage} from '../../components/pictures/StoredImage';
 import {cornersOf} from '../../rules/crops';
 import type {Frame} from '../../services/capture/testShot';
 import {OVERLAY} from '../../theme/colors';
-import type {Rect} from '../../types/geometry';
+import type {Rect, Size} from '../../types/geometry';
 import type {CropRegion} from '../../types/records';
 import {moved, withCornerMoved} from './cropGeometry';
 
@@ -20,13 +20,14 @@ interface Props {
   onChange(crop: CropRegion): void;
 }
 
-function surroundOf({x, y, w, h}: Rect): Rect[] {
-  return [
-    {x: 0, y: 0, w: 1, h: y},
-    {x: 0, y: y + h, w: 1, h: 1 - y - h},
-    {x: 0, y, w: x, h},
-    {x: x + w, y, w: 1 - x - w, h},
-  ];
+/** One view's borders shade the rest of the photo, since four views would leave seams. */
+function bordersAround({x, y, w, h}: Rect, {width, height}: Size): ViewStyle {
+  return {
+    borderLeftWidth: x * width,
+    borderTopWidth: y * height,
+    borderRightWidth: Math.max(0, 1 - x - w) * width,
+    borderBottomWidth: Math.max(0, 1 - y - h) * height,
+  };
 }
 
 export function CropEditor({frame, crop, onChange}: Props) {
@@ -39,9 +40,13 @@ export function CropEditor({frame, crop, onChange}: Props) {
             alt="The photo to crop"
             style={StyleSheet.absoluteFill}
           />
-          {surroundOf(crop).map((part, index) => (
-            <View key={index} style={[placeOn(part), styles.shade]} />
-          ))}
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.shade,
+              bordersAround(crop, box),
+            ]}
+          />
           <Draggable
             testID="crop"
             box={box}
@@ -63,6 +68,6 @@ export function CropEditor({frame, crop, onChange}: Props) {
 }
 
 const styles = StyleSheet.create({
-  shade: {backgroundColor: OVERLAY.shade},
+  shade: {borderColor: OVERLAY.shade},
   crop: {borderWidth: 2, borderColor: OVERLAY.solid, cursor: 'pointer'},
 });
