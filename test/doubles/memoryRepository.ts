@@ -4,7 +4,11 @@ import type {Records} from '../../src/types/records';
 export function createMemoryRepository() {
   const saves: Records[] = [];
   const repository: Repository = {
-    load: async () => ({records: saves.at(-1) ?? null, isLatest: true, isDamaged: false}),
+    load: async () => ({
+      records: saves.at(-1) ?? null,
+      isLatest: true,
+      isDamaged: false,
+    }),
     setDamagedAside: async () => {},
     async save(records) {
       saves.push(records);

@@ -3,7 +3,7 @@
 import {lineThrough} from '../geometry/lines';
 import type {Line} from '../geometry/lines';
 import {degree, middleOf} from '../geometry/numbers';
-import {ALL_SLICES, END_SLICES, SIDE_SLICES} from './band';
+import {END_SLICES, SIDE_SLICES} from './band';
 import type {Band} from './band';
 import {findCourses, findJumps, rowAt} from './jumps';
 import type {Course, Jump} from './jumps';
