@@ -20,14 +20,16 @@ interface Props {
   onChange(crop: CropRegion): void;
 }
 
-/** One view's borders shade the rest of the photo, since four views would leave seams. */
-function bordersAround({x, y, w, h}: Rect, {width, height}: Size): ViewStyle {
-  return {
-    borderLeftWidth: x * width,
-    borderTopWidth: y * height,
-    borderRightWidth: Math.max(0, 1 - x - w) * width,
-    borderBottomWidth: Math.max(0, 1 - y - h) * height,
-  };
+/** On whole pixels, or seams show between the parts. */
+function surroundOf({x, y, w, h}: Rect, box: Size): ViewStyle[] {
+  const [left, right] = [x, x + w].map(at => Math.round(at * box.width));
+  const [top, bottom] = [y, y + h].map(at => Math.round(at * box.height));
+  return [
+    {left: 0, right: 0, top: 0, height: top},
+    {left: 0, right: 0, top: bottom, bottom: 0},
+    {left: 0, width: left, top, height: bottom - top},
+    {left: right, right: 0, top, height: bottom - top},
+  ];
 }
 
 export function CropEditor({frame, crop, onChange}: Props) {
@@ -40,13 +42,9 @@ export function CropEditor({frame, crop, onChange}: Props) {
             alt="The photo to crop"
             style={StyleSheet.absoluteFill}
           />
-          <View
-            style={[
-              StyleSheet.absoluteFill,
-              styles.shade,
-              bordersAround(crop, box),
-            ]}
-          />
+          {surroundOf(crop, box).map((part, index) => (
+            <View key={index} style={[styles.shade, part]} />
+          ))}
           <Draggable
             testID="crop"
             box={box}
@@ -68,6 +66,6 @@ export function CropEditor({frame, crop, onChange}: Props) {
 }
 
 const styles = StyleSheet.create({
-  shade: {borderColor: OVERLAY.shade},
+  shade: {position: 'absolute', backgroundColor: OVERLAY.shade},
   crop: {borderWidth: 2, borderColor: OVERLAY.solid, cursor: 'pointer'},
 });
