@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {delay} from 'es-toolkit/promise';
 
 // Chromium silently drops downloads beyond ten in a second.
 const GAP_MS = 125;
@@ -14,6 +15,6 @@ export function download(file: File): Promise<void> {
     link.download = file.name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), ADDRESS_LIFETIME_MS);
-    await new Promise(resolve => setTimeout(resolve, GAP_MS));
+    await delay(GAP_MS);
   });
 }

@@ -1,4 +1,4 @@
-import {delay} from 'es-toolkit';
+import {delay} from 'es-toolkit/promise';
 import {files} from '../../native/files';
 import {DRAW_AHEAD_FREE_BYTES} from '../../rules/limits';
 import {capturesIn} from '../../rules/places';

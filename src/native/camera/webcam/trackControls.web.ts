@@ -1,4 +1,5 @@
 import {clamp} from 'es-toolkit/math';
+import {delay} from 'es-toolkit/promise';
 import type {CameraControls} from '../../../types/camera';
 import type {Point} from '../../../types/geometry';
 
@@ -97,7 +98,7 @@ export function trackControls(
       await setModes(modes, 'continuous');
       // A camera that cannot meter at a point meters the whole picture.
       await set({pointsOfInterest: [point]}).catch(() => {});
-      await new Promise(resolve => setTimeout(resolve, METERING_MS));
+      await delay(METERING_MS);
       await setModes(modes, 'manual');
     },
   };
