@@ -55,9 +55,10 @@ export function trueRatio(
     );
   };
 
-  let best = USUAL_LENS;
+  let best = {lens: USUAL_LENS, surprise: surpriseAt(USUAL_LENS)};
   for (let lens = SHORTEST_LENS; lens <= LONGEST_LENS; lens *= LENS_STEP) {
-    best = surpriseAt(lens) < surpriseAt(best) ? lens : best;
+    const surprise = surpriseAt(lens);
+    best = surprise < best.surprise ? {lens, surprise} : best;
   }
-  return ratioWith(best);
+  return ratioWith(best.lens);
 }
