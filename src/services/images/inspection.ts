@@ -2,6 +2,7 @@ import {Mutex} from 'async-mutex';
 import {round} from 'es-toolkit/math';
 import {edgeDetector} from '../../imaging/edgeDetector';
 import {measureImage} from '../../imaging/images';
+import {mapQuad} from '../../rules/layout/quads';
 import {findCapture} from '../../rules/places';
 import {getSession, updateCaptures} from '../../store/sessionRecords';
 import type {Quad} from '../../types/geometry';
@@ -15,7 +16,7 @@ const comparing = new Mutex();
 
 /** Finer than a pixel, and a quarter of the digits to store. */
 function rounded(outline: Quad): Quad {
-  return outline.map(({x, y}) => ({x: round(x, 4), y: round(y, 4)})) as Quad;
+  return mapQuad(outline, ({x, y}) => ({x: round(x, 4), y: round(y, 4)}));
 }
 
 export function awaitsInspection(capture: Capture | null): boolean {

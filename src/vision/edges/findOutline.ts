@@ -1,13 +1,14 @@
 'worklet';
 
 import {SHAPE_RATIOS} from '../../rules/cardShapes';
+import {mapQuad, startAt} from '../../rules/layout/quads';
 import type {ColorImage, Quad, Size} from '../../types/geometry';
 import {cardCandidates} from './card/card';
 import {verdictOn} from './choice/verdict';
 import type {Verdict} from './choice/verdict';
 import {openPhoto} from './colours';
 import type {Photo} from './colours';
-import {nearestCorner, startingAt} from './geometry/lines';
+import {nearestCorner} from './geometry/lines';
 import {degree} from './geometry/numbers';
 import {holderFor, SLAB} from './geometry/sizes';
 import type {Holder} from './geometry/sizes';
@@ -37,10 +38,11 @@ function findHolder(photo: Photo, holder: Holder): Verdict | null {
 }
 
 function normalised(quad: Quad, {width, height}: Size): Quad {
-  return startingAt(quad, nearestCorner(quad, {x: 0, y: 0})).map(({x, y}) => ({
+  const fromTopLeft = startAt(quad, nearestCorner(quad, {x: 0, y: 0}));
+  return mapQuad(fromTopLeft, ({x, y}) => ({
     x: degree(x, 0, width),
     y: degree(y, 0, height),
-  })) as Quad;
+  }));
 }
 
 /**

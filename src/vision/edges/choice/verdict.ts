@@ -1,7 +1,8 @@
 'worklet';
 
+import {startAt} from '../../../rules/layout/quads';
 import type {Quad} from '../../../types/geometry';
-import {mismatch, nearestCorner, startingAt} from '../geometry/lines';
+import {mismatch, nearestCorner} from '../geometry/lines';
 import type {Candidate} from './candidates';
 
 /** As shares of a diagonal: outlines that are averaged, as a card's and its sleeve's are... */
@@ -47,7 +48,7 @@ export function verdictOn(candidates: Candidate[]): Verdict | null {
   const contenders = candidates
     .filter(({score}) => score > best.score - MOST_LAG)
     .map(({quad, score}) => ({
-      quad: startingAt(quad, nearestCorner(quad, best.quad[0])),
+      quad: startAt(quad, nearestCorner(quad, best.quad[0])),
       odds: Math.exp(score - best.score),
     }));
   const quad = blend(

@@ -77,16 +77,6 @@ export function quadArea(quad: Quad): number {
   );
 }
 
-/** The same corners, starting from another one. */
-export function startingAt(quad: Quad, first: number): Quad {
-  return [
-    quad[first % 4],
-    quad[(first + 1) % 4],
-    quad[(first + 2) % 4],
-    quad[(first + 3) % 4],
-  ];
-}
-
 export function nearestCorner(quad: Quad, point: Point): number {
   let nearest = 0;
   let least = Infinity;

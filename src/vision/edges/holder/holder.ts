@@ -1,5 +1,6 @@
 'worklet';
 
+import {startAt} from '../../../rules/layout/quads';
 import type {Quad, Size} from '../../../types/geometry';
 import {bestFirst, combineEdges} from '../choice/candidates';
 import type {Candidate, Edge} from '../choice/candidates';
@@ -7,7 +8,6 @@ import {weigh} from '../choice/evidence';
 import type {Evidence} from '../choice/evidence';
 import {HOLDER_WEIGHTS} from '../choice/weights';
 import type {Photo} from '../colours';
-import {startingAt} from '../geometry/lines';
 import {surprise} from '../geometry/numbers';
 import {planeOf, ratioError, trueShape} from '../geometry/perspective';
 import {CARD_MM} from '../geometry/sizes';
@@ -78,8 +78,7 @@ export function holderCandidates(
   boldest: Quad,
   holder: Holder,
 ): Candidate[] {
-  const waysUp =
-    holder.riseMm > 0 ? [boldest, startingAt(boldest, 2)] : [boldest];
+  const waysUp = holder.riseMm > 0 ? [boldest, startAt(boldest, 2)] : [boldest];
   const isHolderShaped =
     misfit(photo, boldest, holder) < misfit(photo, boldest, CARD_MM);
   return bestFirst(

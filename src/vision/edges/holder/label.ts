@@ -1,7 +1,8 @@
 'worklet';
 
+import {startAt} from '../../../rules/layout/quads';
 import type {Quad} from '../../../types/geometry';
-import {crossing, lineThrough, startingAt} from '../geometry/lines';
+import {crossing, lineThrough} from '../geometry/lines';
 import {depthInto, planeOf} from '../geometry/perspective';
 import {CARD_MM} from '../geometry/sizes';
 import {printedAround} from '../sketch/print';
@@ -80,7 +81,7 @@ function labelAbove(cardInPhoto: Quad, sketch: Sketch): number {
 
 /** The card's outline with the side under a grader's label first, or null if it has no label. */
 export function turnedToLabel(card: Quad, sketch: Sketch): Quad | null {
-  const turned = startingAt(card, 2);
+  const turned = startAt(card, 2);
   const above = labelAbove(card, sketch);
   const below = labelAbove(turned, sketch);
   if (Math.max(above, below) < FAINTEST_LABEL) {

@@ -1,7 +1,8 @@
 'worklet';
 
+import {startAt} from '../../../rules/layout/quads';
 import type {Quad} from '../../../types/geometry';
-import {mismatch, quadArea, startingAt} from '../geometry/lines';
+import {mismatch, quadArea} from '../geometry/lines';
 import {degree} from '../geometry/numbers';
 import {ratioError, slantOf, trueShape} from '../geometry/perspective';
 import type {EdgeMap} from '../sketch/edgeMap';
@@ -63,7 +64,7 @@ function leadFrom(box: Box, sketch: Sketch, ratio: number): Lead {
   const blank = degree(printedNearRim(box.quad, edges), 0.4, 0);
   const shortSide = trueShape(box.quad, edges).aspect < 1 ? 0 : 1;
   return {
-    quad: toPhoto(sketch, startingAt(box.quad, shortSide)),
+    quad: toPhoto(sketch, startAt(box.quad, shortSide)),
     promise: promiseOf(box, edges, ratio) - 0.16 * blank,
     spill: box.spill,
     blank,

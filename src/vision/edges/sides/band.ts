@@ -1,9 +1,10 @@
 'worklet';
 
+import {startAt} from '../../../rules/layout/quads';
 import type {Point, Quad, Size} from '../../../types/geometry';
 import {GREEN, PIXELS_A_SAMPLE, RED_AND_BLUE, toChannels} from '../colours';
 import type {Channels, Photo} from '../colours';
-import {gap, startingAt} from '../geometry/lines';
+import {gap} from '../geometry/lines';
 import {planeOf} from '../geometry/perspective';
 
 /** A band is cut into slices across the side: these lie between its rounded corners... */
@@ -85,7 +86,7 @@ function bandAlong(
   side: number,
   span: Span,
 ): Band {
-  const plane = planeOf(startingAt(quad, side));
+  const plane = planeOf(startAt(quad, side));
   const lengthMm = side % 2 === 0 ? sizeMm.width : sizeMm.height;
   const depthMm = side % 2 === 0 ? sizeMm.height : sizeMm.width;
   const pixelsAMm = gap(plane(0.5, 0), plane(0.5, 1 / depthMm));

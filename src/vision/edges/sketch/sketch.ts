@@ -1,5 +1,6 @@
 'worklet';
 
+import {mapQuad} from '../../../rules/layout/quads';
 import type {Quad} from '../../../types/geometry';
 import type {Photo} from '../colours';
 import type {Line} from '../geometry/lines';
@@ -22,15 +23,15 @@ export function sketchOf(photo: Photo): Sketch {
 }
 
 export function toPhoto({shrink}: Sketch, quad: Quad): Quad {
-  return quad.map(({x, y}) => ({
+  return mapQuad(quad, ({x, y}) => ({
     x: (x + 0.5) * shrink,
     y: (y + 0.5) * shrink,
-  })) as Quad;
+  }));
 }
 
 export function toSketch({shrink}: Sketch, quad: Quad): Quad {
-  return quad.map(({x, y}) => ({
+  return mapQuad(quad, ({x, y}) => ({
     x: x / shrink - 0.5,
     y: y / shrink - 0.5,
-  })) as Quad;
+  }));
 }

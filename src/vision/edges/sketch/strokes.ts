@@ -55,7 +55,7 @@ function strokeOf(
   };
 }
 
-/** Groups touching edge pixels that face the same way, longest first. */
+/** Groups touching edge pixels that face the same way, best first. */
 function findStrokes(edges: EdgeMap): Stroke[] {
   const {slope, heading, crests, width} = edges;
   const free = slope.slice();
@@ -102,7 +102,7 @@ function findStrokes(edges: EdgeMap): Stroke[] {
   return strokes.sort((a, b) => b.merit - a.merit).slice(0, MOST_STROKES);
 }
 
-/** Takes every shorter stroke in line with the seed, across gaps left by glare or a finger. */
+/** Takes every later stroke in line with the seed, across gaps left by glare or a finger. */
 function joinInLine(
   strokes: Stroke[],
   seed: number,
@@ -137,7 +137,7 @@ function joinInLine(
   return {...strokes[seed], sums, axis, merit};
 }
 
-/** The picture's longest straight lines, however faint. */
+/** The picture's main straight lines. Length counts for more than boldness. */
 export function longLines(edges: EdgeMap): Line[] {
   const strokes = findStrokes(edges);
   const taken = new Uint8Array(strokes.length);
